@@ -5,6 +5,7 @@ import helplines from '@/content/helplines.json';
 const RANKINGS_BY_SITUATION = {
   call: [['bank'], ['scam-report', 'police'], ['support']],
   link: [['bank'], ['scam-report', 'police'], ['cyber', 'message-report', 'advice']],
+  message: [['message-report'], ['message-report'], ['scam-report', 'police']],
   payment: [['bank'], ['advice'], ['scam-report', 'police'], ['support']],
   loss: [['bank'], ['police', 'scam-report'], ['support']],
   invoice: [['bank'], ['police', 'scam-report'], ['business']],
@@ -35,9 +36,13 @@ function appendCompanions(helpline, candidates) {
 
 /** Fills the positions of `ranking`; the remaining candidates follow in file order. */
 function rankHelplines(candidates, ranking) {
-  const leadingHelplines = ranking.flatMap((categories) =>
-    filterByCategories(candidates, categories).slice(0, 1),
-  );
+  const leadingHelplines = [];
+  for (const categories of ranking) {
+    const match = filterByCategories(candidates, categories).find(
+      (helpline) => !leadingHelplines.includes(helpline),
+    );
+    if (match) leadingHelplines.push(match);
+  }
   const orderedHelplines = [...leadingHelplines, ...candidates].flatMap((helpline) =>
     appendCompanions(helpline, candidates),
   );
@@ -73,7 +78,7 @@ export function selectParentHelplines(regionCode) {
 
 /** Returns where a scam message can be reported: forwarding addresses first. */
 export function selectMessageReportingContacts(regionCode) {
-  const candidates = selectHelplines({ regionCode, situation: 'link' });
+  const candidates = selectHelplines({ regionCode, situation: 'message' });
   return filterByCategories(candidates, MESSAGE_REPORTING_CATEGORIES);
 }
 
