@@ -1,27 +1,31 @@
-"""The development database: its default address, and creation on first use."""
+"""Creates databases for development, tests and benchmarks."""
 
-import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
 
 from pydantic import MySQLDsn
 from sqlalchemy import NullPool, create_engine
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.schema import CreateSchema, DropSchema, ExecutableDDLElement
 
+from dev.defaults import get_database_url
 from porchlight.database import build_driver_url
 
-DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/porchlight"
 
-
-def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+class DatabaseSetupError(Exception):
+    """MySQL is not running or refused the account. The message says what to do."""
 
 
 def create_database(database_url: MySQLDsn) -> None:
     """Create the database that `database_url` names, unless it exists."""
-    name = str(build_driver_url(database_url).database)
-    _execute_on_server(database_url, CreateSchema(name, if_not_exists=True))
+    url = build_driver_url(database_url)
+    try:
+        _execute_on_server(database_url, CreateSchema(str(url.database), if_not_exists=True))
+    except OperationalError as error:
+        raise DatabaseSetupError(
+            f"Cannot use MySQL at {url} {error.orig}. Start MySQL, or set DATABASE_URL."
+        ) from error
 
 
 @contextmanager

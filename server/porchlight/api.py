@@ -31,6 +31,8 @@ def create_api(settings: Settings | None = None) -> FastAPI:
         # The interactive pages load scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,
+        # Spans and request logs would hold client addresses if a host installed an exporter.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
     )
     app.include_router(create_alerts_router(engine, settings.cache_ttl_seconds))

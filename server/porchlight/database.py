@@ -1,10 +1,12 @@
 """Engines, the declarative base and column types."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import UTC, datetime
 
 from pydantic import MySQLDsn
 from sqlalchemy import URL, DateTime, Dialect, Engine, TypeDecorator, create_engine, exc, make_url
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, Session
 
 # Some MySQL builds default to utf8mb3, which rejects emoji. This collation exists in MariaDB too.
 TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
@@ -59,3 +61,20 @@ def create_database_engine(database_url: MySQLDsn, timeout_seconds: int) -> Engi
             "write_timeout": timeout_seconds,
         },
     )
+
+
+@contextmanager
+def open_batch_engine(database_url: MySQLDsn) -> Iterator[Engine]:
+    """Yield an engine for commands and jobs, whose statements may be slow."""
+    engine = create_database_engine(database_url, BATCH_TIMEOUT_SECONDS)
+    try:
+        yield engine
+    finally:
+        engine.dispose()
+
+
+@contextmanager
+def begin_session(engine: Engine) -> Iterator[Session]:
+    """Yield a session in a transaction that commits unless the block raises."""
+    with Session(engine, expire_on_commit=False) as session, session.begin():
+        yield session

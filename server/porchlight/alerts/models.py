@@ -36,7 +36,7 @@ class AlertRecord(Base):
     guide_id: Mapped[str | None] = mapped_column(String(MAX_ID_LENGTH))
     source_name: Mapped[str | None] = mapped_column(String(MAX_SOURCE_NAME_LENGTH))
     source_url: Mapped[str | None] = mapped_column(String(MAX_URL_LENGTH))
-    # The ReviewReason of a feed item that became a draft.
+    # The Category of a feed item that became a draft.
     review_reason: Mapped[str | None] = mapped_column(String(32))
     # Set by any manual change. A build never modifies such a record.
     is_edited: Mapped[bool]

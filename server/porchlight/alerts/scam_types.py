@@ -1,4 +1,4 @@
-"""The scam types and bundled guides that an alert can refer to."""
+"""The scam types that an alert can have."""
 
 from enum import StrEnum
 

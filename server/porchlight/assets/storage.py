@@ -5,7 +5,12 @@ from pathlib import Path
 
 BUNDLED_DIRECTORY = Path(__file__).parent / "bundled"
 
-MEDIA_TYPES = {".png": "image/png", ".jpg": "image/jpeg", ".webp": "image/webp", ".mp4": "video/mp4"}
+MEDIA_TYPES = {
+    ".png": "image/png",
+    ".jpg": "image/jpeg",
+    ".webp": "image/webp",
+    ".mp4": "video/mp4",
+}
 
 # A name has no separator and no leading dot, so it cannot refer to another directory.
 STEM_PATTERN = "[a-z0-9][a-z0-9-]{0,79}"

@@ -1,0 +1,84 @@
+"""Runs the API and the console in one process."""
+
+import signal
+import socket
+import sys
+from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.database import DatabaseSetupError, create_database
+from dev.sample_data import load_sample_data
+from porchlight.api import create_api
+from porchlight.database import begin_session, open_batch_engine
+from porchlight.migrations import apply_migrations
+from porchlight.settings import Settings
+
+SHUTDOWN_TIMEOUT_SECONDS = 2
+
+
+class DevelopmentSettings(Settings):
+    api_port: int = 8000
+    console_port: int = 8001
+    # An edit shows at the app's next refresh.
+    cache_ttl_seconds: float = 0
+
+
+def run_development_server() -> None:
+    settings = DevelopmentSettings()
+    # A phone reaches the API over the LAN.
+    api_socket = bind_socket("0.0.0.0", settings.api_port, "API_PORT")
+    prepare_database(settings)
+
+    api = create_api(settings)
+    api.add_middleware(CORSMiddleware, allow_origins=["*"], allow_headers=["*"])
+
+    print(f"API:     http://127.0.0.1:{settings.api_port}/alerts?region=GB", flush=True)
+    serve_until_signal({api_socket: api})
+
+
+def bind_socket(host: str, port: int, variable_name: str) -> socket.socket:
+    try:
+        return socket.create_server((host, port))
+    except OSError as error:
+        sys.exit(f"Cannot listen on port {port}: {error.strerror}. Set {variable_name} to another.")
+
+
+def prepare_database(settings: Settings) -> None:
+    try:
+        create_database(settings.database_url)
+    except DatabaseSetupError as error:
+        sys.exit(str(error))
+    apply_migrations(settings.database_url)
+    with open_batch_engine(settings.database_url) as engine, begin_session(engine) as session:
+        load_sample_data(session, settings.asset_directory, datetime.now(UTC))
+
+
+def serve_until_signal(apps: dict[socket.socket, FastAPI]) -> None:
+    """Serve each application on its socket until SIGINT or SIGTERM."""
+    servers = {
+        listener: uvicorn.Server(
+            uvicorn.Config(
+                app,
+                access_log=False,
+                log_level="warning",
+                timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+            )
+        )
+        for listener, app in apps.items()
+    }
+
+    def stop_servers(*_signal_arguments: object) -> None:
+        for server in servers.values():
+            server.should_exit = True
+
+    # Uvicorn installs no signal handlers outside the main thread, so these stop every server.
+    signal.signal(signal.SIGINT, stop_servers)
+    signal.signal(signal.SIGTERM, stop_servers)
+    with ThreadPoolExecutor() as executor:
+        futures = [executor.submit(server.run, [listener]) for listener, server in servers.items()]
+        for future in futures:
+            future.result()
