@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones } from '@/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function Badge({ label, icon, tone = 'info' }) {
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <AppText variant="label" color={tone}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.button,
+  },
+});

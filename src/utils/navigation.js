@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+
+/** Returns to the previous screen, or to `fallbackHref` when a link opened this one directly. */
+export function goBack(fallbackHref) {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallbackHref);
+}
+
+export function openHelp() {
+  router.navigate('/help');
+}
