@@ -1,0 +1,5 @@
+import { ScreenContainer } from '@/components/common/ScreenContainer';
+
+export default function KidsHomeScreen() {
+  return <ScreenContainer />;
+}

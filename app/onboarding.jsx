@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { AppButton } from '@/components/common/AppButton';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { PrivacyBadges } from '@/components/onboarding/PrivacyBadges';
+import { WelcomeHeader } from '@/components/onboarding/WelcomeHeader';
+import { ReadAloudSwitch } from '@/components/settings/ReadAloudSwitch';
+import { RegionRow } from '@/components/settings/RegionRow';
+import { completeOnboarding, updateSettings } from '@/features/settings/settings.store';
+import { useSettingsSummary } from '@/features/settings/useSettingsSummary';
+import { openHelp } from '@/utils/navigation';
+
+export default function OnboardingScreen() {
+  const { t } = useTranslation('onboarding');
+  const { region, hasVoice, ttsEnabled } = useSettingsSummary();
+
+  const footer = (
+    <>
+      <AppButton label={t('start')} onPress={completeOnboarding} />
+      <AppButton label={t('helpNow')} icon="life-buoy" variant="secondary" onPress={openHelp} />
+    </>
+  );
+
+  return (
+    <ScreenContainer footer={footer}>
+      <WelcomeHeader />
+      <ListGroup>
+        <RegionRow region={region} onPress={() => router.navigate('/region')} />
+        {hasVoice && (
+          <ReadAloudSwitch
+            isOn={ttsEnabled}
+            onChange={(isOn) => updateSettings({ ttsEnabled: isOn })}
+          />
+        )}
+      </ListGroup>
+      <PrivacyBadges />
+    </ScreenContainer>
+  );
+}

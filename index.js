@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '@/App';
+import { createDeviceServices } from '@/lib/device/services';
+
+const services = createDeviceServices(process.env.EXPO_PUBLIC_API_URL);
+
+registerRootComponent(() => <App services={services} />);
