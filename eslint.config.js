@@ -19,7 +19,10 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '**/.venv/', '**/*.gen.js', 'test-results/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: './jsconfig.json' } },
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],

@@ -1,0 +1,11 @@
+export function createFakeAccessibility(fontScale = 1) {
+  const accessibility = {
+    focusedElement: null,
+    getFontScale: () => fontScale,
+    subscribeToFontScale: () => () => {},
+    moveFocus(element) {
+      accessibility.focusedElement = element;
+    },
+  };
+  return accessibility;
+}
