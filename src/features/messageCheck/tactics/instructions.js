@@ -2,6 +2,8 @@ import { LONG_GAP, SHORT_GAP } from '../text/matchPatterns';
 import { EMAIL, NUMBER, PHONE } from '../text/tokenizeText';
 import { LINK_MENTION } from './wordLists';
 
+const NEVER = "never, do not, don't, not to, must not, should not, do not ever, don't ever";
+
 /** Calls to act that are not warning signs themselves. */
 export const INSTRUCTIONS = [
   [`${LINK_MENTION}, ${PHONE}, ${EMAIL}`],
@@ -24,8 +26,12 @@ export const ROUTINE_PHRASES = [
   ['confirm, to cancel', SHORT_GAP, 'appointment, attendance, table'],
   ['is to, can, we', 'confirm'],
   ['reply, text', 'stop, help'],
+  ['click, tap', SHORT_GAP, 'to unsubscribe'],
+  ["you did not, you didn't, not you, wasn't you", LONG_GAP, 'ignore'],
   ['please call, call, ring', LONG_GAP, 'back of your card'],
   ['please update, update, confirm, log in, sign in', LONG_GAP, 'the app, our app, banking app'],
+  ['our, my', LONG_GAP, 'not changed'],
+  ['unauthorised', LONG_GAP, 'prohibited'],
   ['free, no', 'delivery, shipping'],
   ['your, a, next, recent', 'visit'],
   ['my', 'card, account'],
@@ -33,9 +39,7 @@ export const ROUTINE_PHRASES = [
 ];
 
 /** Each cancels a match that starts at the next word: "never share this code". */
-export const NEGATIONS = [
-  ["never, do not, don't, not to, must not, should not, do not ever, don't ever"],
-];
+export const NEGATIONS = [[NEVER], [NEVER, 'share, give, tell, send', 'or']];
 
 /** Negations that cancel nothing: "if you do not verify your details" still asks for them. */
 export const CONDITIONAL_NEGATIONS = [['if you', "do not, don't"]];

@@ -14,9 +14,11 @@ const DETAILS = `details, information, info, data, identity, credentials, billin
   card, address, date of birth, social security number, ssn, kyc, pan, aadhaar, passport, id`;
 const UNLOCK = `verify, validate, confirm, update, unlock, unblock, reactivate, restore, regain,
   secure`;
-const BANK_DETAILS = `bank details, banking details, bank account, bank information, payment details,
-  banking information, account details, wire instructions, wiring instructions, direct deposit,
-  payment instructions, remittance details`;
+const BANK_DETAILS = `bank details, banking details, bank account, bank information,
+  payment details, banking information, account details, wire instructions, wiring instructions,
+  direct deposit, payment instructions, remittance details`;
+const DIFFERENT = 'our new, the new, this new, a different, an alternative';
+const RELEASE = 'unlock, release, receive, withdraw, upgrade';
 const GIFT_CARD = 'gift card, giftcard, itunes card, steam card, google play card, prepaid card';
 const UNTRACEABLE_METHOD = `bitcoin, btc, usdt, crypto, cryptocurrency, western union, moneygram,
   friends and family`;
@@ -53,23 +55,10 @@ export const REQUESTS = [
     id: 'changedBankDetails',
     weight: STRONG,
     patterns: [
-      [
-        'our, my',
-        SHORT_GAP,
-        BANK_DETAILS,
-        SHORT_GAP,
-        'have, has, been, recently',
-        'changed, updated',
-      ],
+      ['our, my', SHORT_GAP, BANK_DETAILS, SHORT_GAP, 'changed, updated'],
       ['changed, change, updated, update, switched', 'our, my', SHORT_GAP, BANK_DETAILS],
       ['our, the, these', 'new, updated, revised', BANK_DETAILS],
-      [
-        `${PAY}, payment, remit`,
-        LONG_GAP,
-        'our new, a different, an alternative',
-        SHORT_GAP,
-        'account',
-      ],
+      [`${PAY}, payment, remit`, LONG_GAP, DIFFERENT, SHORT_GAP, 'account'],
       ["we, we've", SHORT_GAP, 'changed, switched, moved, now', SHORT_GAP, 'banks, banking with'],
       ['account', LONG_GAP, 'future', 'payments, invoices'],
     ],
@@ -90,6 +79,7 @@ export const REQUESTS = [
     patterns: [
       [DISCLOSE, SHORT_GAP, 'your', SHORT_GAP, SECRET],
       [DISCLOSE, SHORT_GAP, 'the, that, this', SECRET],
+      [DISCLOSE, SECRET],
       [DISCLOSE, 'me, us, back, the, that', SHORT_GAP, 'code'],
       ['code, otp', LONG_GAP, 'by mistake, by accident, tell me, send it, read it, back to me'],
       ['screenshot', SHORT_GAP, 'code, link'],
@@ -118,14 +108,7 @@ export const REQUESTS = [
     id: 'advancePayment',
     weight: MODERATE,
     patterns: [
-      [
-        `${PAY}, deposit`,
-        SHORT_GAP,
-        MONEY,
-        SHORT_GAP,
-        'to',
-        'unlock, release, receive, withdraw, upgrade',
-      ],
+      [`${PAY}, deposit`, SHORT_GAP, MONEY, SHORT_GAP, 'to', RELEASE],
       [`fee, ${AMOUNT}`, 'up front, upfront'],
     ],
   },

@@ -5,29 +5,31 @@ import { DEVICE, LINK_MENTION, MONEY, PARCEL } from './wordLists';
 const RELATIVE = `mum, mom, mam, mummy, dad, daddy, gran, granny, grandma, nan, nana, grandad,
   grandpa, auntie, uncle, your son, your daughter, your eldest, your youngest`;
 const ACCOUNT = `account, a c, card, banking, netbanking, wallet, sim, service, subscription, login,
-  membership, access, id, profile, mailbox, storage, password, licence, license, kyc, electricity, power`;
+  membership, access, id, profile, mailbox, storage, password, licence, license, kyc, electricity,
+  power`;
 const BLOCKED = `blocked, locked, suspended, restricted, limited, disabled, deactivated, frozen,
-  terminated, disconnected, on hold, expired, compromised, flagged, closed, deleted, removed, cut off,
-  under review, at risk`;
-const BLOCK = `blocked, locked, suspended, restricted, limited, disabled, frozen, suspend, restrict, limit,
-  deactivate, closing, hold on, restriction on, placed on`;
+  terminated, disconnected, on hold, expired, compromised, flagged, closed, deleted, removed,
+  cut off, under review, at risk`;
+const BLOCK = `blocked, locked, suspended, restricted, limited, disabled, frozen, suspend, restrict,
+  limit, deactivate, closing, hold on, restriction on, placed on`;
 const SHUTDOWN = `suspension, termination, closure, deactivation, disconnection, interruption,
   disruption, restriction, blocking, cancellation`;
 const PROBLEM = 'problem, issue, trouble, error';
 const UNFAMILIAR =
   'unusual, suspicious, unauthorised, unrecognised, unknown, irregular, fraudulent';
-const ACTIVITY = `activity, activities, login, log in, sign in, transaction, payment, charge, access,
-  device, attempt, purchase, transfer`;
+const ACTIVITY = `activity, activities, login, log in, sign in, transaction, payment, charge,
+  access, device, attempt, purchase, transfer`;
 const DENIAL = `not you, wasn't you, you did not, you didn't, not recognise, don't recognise,
-  not authorised, unauthorised, not expecting`;
+  not authorised, if unauthorised, not expecting`;
 const UNABLE = "unable, tried, attempted, failed, missed, could not, couldn't, can't, not able";
-const UNDELIVERED = `held, detained, on hold, suspended, stopped, failed, unsuccessful, returned, pending,
-  undeliverable, not be delivered, can't be delivered, not delivered, sent back, waiting, awaiting`;
+const UNDELIVERED = `held, detained, on hold, suspended, stopped, failed, unsuccessful, returned,
+  pending, undeliverable, not be delivered, can't be delivered, not delivered, sent back, waiting,
+  awaiting`;
 const INVALID = 'incomplete, incorrect, invalid, wrong, missing';
 const UNPAID = 'unpaid, outstanding, overdue, unsettled, not paid, not been paid, past due';
 const CHARGE = 'fee, charge, toll, fine, penalty, duty, postage, tax';
-const ADVANCE_FEE_TYPE = `shipping, redelivery, customs, processing, release, clearance,
-  handling, admin, activation, registration, withdrawal, import`;
+const ADVANCE_FEE_TYPE = `shipping, redelivery, customs, processing, release, clearance, handling,
+  admin, activation, registration, withdrawal, import`;
 
 /** Bad news that gives a reason to act. Each counts only beside a call to act. */
 export const THREATS = [

@@ -28,7 +28,7 @@ const TOKEN_TYPES = [
   [AMOUNT, `(?:[a-z]{0,2}\\$|[£€₹₱]|${CURRENCY_CODE}|r(?=\\d))\\.? ?${DIGITS}[km]?`],
   [AMOUNT, `${DIGITS} ?(?:[£$€]|${CURRENCY_CODE}|${CURRENCY_NAME})${WORD_END}`],
   [PERCENTAGE, `${DIGITS} ?%`],
-  [PHONE, `[+(]{0,2}\\d(?:[ ()-]{0,2}\\d){7,14}`],
+  [PHONE, `[+(]{0,2}\\d(?:[ ()-]{0,2}\\d){8,14}`],
   [NUMBER, DIGITS],
   [SENTENCE_END, '[.!?]+'],
   [null, `[${LETTER}](?:(?!https?://)'?[${LETTER}\\d]){0,63}`],
