@@ -1,9 +1,10 @@
-const { name, slug, scheme, orientation, userInterfaceStyle, backgroundColor } =
+const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor } =
   require('../app.json').expo;
 
 module.exports = {
   name,
   slug,
+  version,
   scheme,
   orientation,
   userInterfaceStyle,

@@ -1,9 +1,13 @@
 import regions from '@/content/regions.json';
 
 export const OTHER_REGION_CODE = 'ZZ';
-export const SPEECH_RATE = { min: 0.5, normal: 1, max: 1.5, step: 0.25 };
+export const SPEECH_RATES = [0.5, 0.75, 1, 1.25, 1.5];
 
-function findRegion(regionCode) {
+export function getSpeechRateIndex(ttsRate) {
+  return SPEECH_RATES.findIndex((rate) => rate >= ttsRate);
+}
+
+export function findRegion(regionCode) {
   return regions.find((region) => region.regionCode === regionCode);
 }
 

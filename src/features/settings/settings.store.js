@@ -2,21 +2,21 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod/v3';
 import { createPersistedStore } from '@/lib/storage/createPersistedStore';
 import { zTimestamp } from '@/lib/storage/storedValue';
-import { getRegion, SPEECH_RATE } from './settings.rules';
+import { getRegion, SPEECH_RATES } from './settings.rules';
 
 export const useSettingsStore = createPersistedStore({
   name: 'settings',
   schema: z.object({
     regionCode: z.string().transform((regionCode) => getRegion(regionCode).regionCode),
     ttsEnabled: z.boolean(),
-    ttsRate: z.number().min(SPEECH_RATE.min).max(SPEECH_RATE.max),
+    ttsRate: z.number().min(SPEECH_RATES.at(0)).max(SPEECH_RATES.at(-1)),
     ttsVoiceId: z.string().nullable(),
     onboardedAt: zTimestamp.nullable(),
   }),
   defaults: {
     regionCode: getRegion(getLocales()[0].regionCode).regionCode,
     ttsEnabled: true,
-    ttsRate: SPEECH_RATE.normal,
+    ttsRate: 1,
     ttsVoiceId: null,
     onboardedAt: null,
   },
