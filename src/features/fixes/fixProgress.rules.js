@@ -1,28 +1,25 @@
-// Transitions take and return `progressByFixId`, a map of FixProgress records. A fix without a
-// record is not started.
+// Transitions take and return `progress`, the list of FixProgress records. A fix without a record
+// is not started.
 
-function getProgress(progressByFixId, fix) {
-  return (
-    progressByFixId[fix.id] ?? {
-      fixId: fix.id,
-      state: 'not_started',
-      stepsDone: [],
-      startedAt: null,
-      doneAt: null,
-    }
-  );
+function getRecord(progress, fix) {
+  const initialRecord = {
+    fixId: fix.id,
+    state: 'not_started',
+    stepsDone: [],
+    startedAt: null,
+    doneAt: null,
+  };
+  return progress.find((record) => record.fixId === fix.id) ?? initialRecord;
 }
 
-function updateProgress(progressByFixId, fix, changes) {
-  return { ...progressByFixId, [fix.id]: { ...getProgress(progressByFixId, fix), ...changes } };
+function updateRecord(progress, fix, changes) {
+  const otherRecords = progress.filter((record) => record.fixId !== fix.id);
+  return [...otherRecords, { ...getRecord(progress, fix), ...changes }];
 }
 
-function pauseActiveRecords(progressByFixId) {
-  return Object.fromEntries(
-    Object.entries(progressByFixId).map(([fixId, progress]) => [
-      fixId,
-      progress.state === 'active' ? { ...progress, state: 'paused' } : progress,
-    ]),
+function pauseActiveRecords(progress) {
+  return progress.map((record) =>
+    record.state === 'active' ? { ...record, state: 'paused' } : record,
   );
 }
 
@@ -34,8 +31,8 @@ function getStepIds(fix) {
  * Reconciles the stored record with the fix's current steps: a done fix stays done when it gains
  * steps, and a fix whose unticked steps were removed counts as done.
  */
-export function getFixStatus(progressByFixId, fix) {
-  const { state, stepsDone } = getProgress(progressByFixId, fix);
+export function getFixStatus(progress, fix) {
+  const { state, stepsDone } = getRecord(progress, fix);
   const doneStepIds = getStepIds(fix).filter(
     (stepId) => state === 'done' || stepsDone.includes(stepId),
   );
@@ -47,46 +44,57 @@ export function getFixStatus(progressByFixId, fix) {
   };
 }
 
-export function selectActiveFix(progressByFixId, fixes) {
-  return fixes.find((fix) => getFixStatus(progressByFixId, fix).state === 'active');
+/** Returns `fixes`, each extended with the fields of `getFixStatus`. */
+export function attachStatuses(progress, fixes) {
+  return fixes.map((fix) => ({ ...fix, ...getFixStatus(progress, fix) }));
+}
+
+export function selectActiveFix(fixesWithStatus) {
+  return fixesWithStatus.find((fix) => fix.state === 'active');
+}
+
+export function countFixes(fixesWithStatus) {
+  const doneFixes = fixesWithStatus.filter((fix) => fix.state === 'done');
+  return { doneCount: doneFixes.length, totalCount: fixesWithStatus.length };
 }
 
 /** Makes `fix` the only active fix and keeps its ticked steps. A done fix is left unchanged. */
-export function startFix(progressByFixId, { fix, now }) {
-  if (getFixStatus(progressByFixId, fix).state === 'done') return progressByFixId;
-  return updateProgress(pauseActiveRecords(progressByFixId), fix, {
+export function startFix(progress, { fix, now }) {
+  if (getFixStatus(progress, fix).state === 'done') return progress;
+  return updateRecord(pauseActiveRecords(progress), fix, {
     state: 'active',
-    startedAt: getProgress(progressByFixId, fix).startedAt ?? now.toISOString(),
+    startedAt: getRecord(progress, fix).startedAt ?? now.toISOString(),
   });
 }
 
 /** Ticks every step of `fix`. Another active fix stays active. */
-export function completeFix(progressByFixId, { fix, now }) {
-  return updateProgress(progressByFixId, fix, {
+export function completeFix(progress, { fix, now }) {
+  return updateRecord(progress, fix, {
     state: 'done',
     stepsDone: getStepIds(fix),
-    doneAt: getProgress(progressByFixId, fix).doneAt ?? now.toISOString(),
+    doneAt: getRecord(progress, fix).doneAt ?? now.toISOString(),
   });
 }
 
 /** Ticks a step, which completes `fix` if no step remains and starts it otherwise. */
-export function checkStep(progressByFixId, { fix, stepId, now }) {
-  const { doneStepIds } = getFixStatus(progressByFixId, fix);
+export function checkStep(progress, { fix, stepId, now }) {
+  const { doneStepIds } = getFixStatus(progress, fix);
   const stepsDone = [...new Set([...doneStepIds, stepId])];
-  if (stepsDone.length === fix.steps.length) return completeFix(progressByFixId, { fix, now });
-  return startFix(updateProgress(progressByFixId, fix, { stepsDone }), { fix, now });
+  if (stepsDone.length === fix.steps.length) return completeFix(progress, { fix, now });
+  return startFix(updateRecord(progress, fix, { stepsDone }), { fix, now });
 }
 
 /** Unticks a step. A done fix reopens: active if none of `fixes` is active, otherwise paused. */
-export function uncheckStep(progressByFixId, { fix, stepId, fixes, now }) {
-  const { state, doneStepIds } = getFixStatus(progressByFixId, fix);
+export function uncheckStep(progress, { fix, stepId, fixes, now }) {
+  const { state, doneStepIds } = getFixStatus(progress, fix);
   const stepsDone = doneStepIds.filter((doneStepId) => doneStepId !== stepId);
-  if (state !== 'done') return updateProgress(progressByFixId, fix, { stepsDone });
+  if (state !== 'done') return updateRecord(progress, fix, { stepsDone });
 
-  const reopened = updateProgress(progressByFixId, fix, {
+  const reopened = updateRecord(progress, fix, {
     state: 'paused',
     stepsDone,
     doneAt: null,
   });
-  return selectActiveFix(reopened, fixes) ? reopened : startFix(reopened, { fix, now });
+  const activeFix = selectActiveFix(attachStatuses(reopened, fixes));
+  return activeFix ? reopened : startFix(reopened, { fix, now });
 }

@@ -9,21 +9,27 @@ function createFix(id, fixStepIds = stepIds) {
   return { id, minutes: 10, steps: fixStepIds.map((stepId) => ({ id: stepId })) };
 }
 
+function findRecord(progress, fixId) {
+  return progress.find((record) => record.fixId === fixId);
+}
+
 const fixes = [createFix('email'), createFix('backup'), createFix('router')];
 const [fix, otherFix] = fixes;
-const oneStepDone = checkStep({}, { fix, stepId: 'open', now });
+const oneStepDone = checkStep([], { fix, stepId: 'open', now });
 const twoStepsDone = checkStep(oneStepDone, { fix, stepId: 'change', now });
-const allStepsDone = completeFix({}, { fix, now });
+const allStepsDone = completeFix([], { fix, now });
 
 describe('startFix', () => {
   const switched = startFix(oneStepDone, { fix: otherFix, now });
 
   test('pauses the active fix and keeps its steps', () => {
-    expect(switched.email).toMatchObject({ state: 'paused', stepsDone: ['open'] });
+    expect(findRecord(switched, 'email')).toMatchObject({ state: 'paused', stepsDone: ['open'] });
   });
 
   test('keeps startedAt when a paused fix resumes', () => {
-    expect(startFix(switched, { fix, now: nextDay }).email).toEqual(oneStepDone.email);
+    expect(findRecord(startFix(switched, { fix, now: nextDay }), 'email')).toEqual(
+      findRecord(oneStepDone, 'email'),
+    );
   });
 
   test('leaves a done fix done', () => {
@@ -33,7 +39,10 @@ describe('startFix', () => {
 
 describe('checkStep', () => {
   test('starts a fix that was not started', () => {
-    expect(oneStepDone.email).toMatchObject({ state: 'active', startedAt: now.toISOString() });
+    expect(findRecord(oneStepDone, 'email')).toMatchObject({
+      state: 'active',
+      startedAt: now.toISOString(),
+    });
   });
 
   test('records a repeated step once', () => {
@@ -43,13 +52,18 @@ describe('checkStep', () => {
   test('completes the fix on the last remaining step', () => {
     const progress = checkStep(twoStepsDone, { fix, stepId: 'save', now: nextDay });
 
-    expect(progress.email).toMatchObject({ state: 'done', doneAt: nextDay.toISOString() });
+    expect(findRecord(progress, 'email')).toMatchObject({
+      state: 'done',
+      doneAt: nextDay.toISOString(),
+    });
   });
 
   test('leaves another fix active when the step completes a paused fix', () => {
     const switched = startFix(twoStepsDone, { fix: otherFix, now });
 
-    expect(checkStep(switched, { fix, stepId: 'save', now }).backup.state).toBe('active');
+    expect(findRecord(checkStep(switched, { fix, stepId: 'save', now }), 'backup').state).toBe(
+      'active',
+    );
   });
 });
 
@@ -61,7 +75,7 @@ describe('uncheckStep', () => {
   const change = { fix, stepId: 'open', fixes, now };
 
   test('reopens a done fix as active when no other fix is active', () => {
-    expect(uncheckStep(allStepsDone, change).email).toMatchObject({
+    expect(findRecord(uncheckStep(allStepsDone, change), 'email')).toMatchObject({
       state: 'active',
       stepsDone: ['change', 'save'],
       doneAt: null,
@@ -71,22 +85,22 @@ describe('uncheckStep', () => {
   test('reopens a done fix as paused when another fix is active', () => {
     const progress = startFix(allStepsDone, { fix: otherFix, now });
 
-    expect(uncheckStep(progress, change).email.state).toBe('paused');
+    expect(findRecord(uncheckStep(progress, change), 'email').state).toBe('paused');
   });
 
   test('takes over from an active record whose fix was removed', () => {
     const progress = startFix(allStepsDone, { fix: createFix('removed'), now });
 
-    expect(uncheckStep(progress, change)).toMatchObject({
-      email: { state: 'active' },
-      removed: { state: 'paused' },
-    });
+    expect(uncheckStep(progress, change)).toMatchObject([
+      { fixId: 'removed', state: 'paused' },
+      { fixId: 'email', state: 'active' },
+    ]);
   });
 
   test('leaves a paused fix paused', () => {
     const progress = startFix(twoStepsDone, { fix: otherFix, now });
 
-    expect(uncheckStep(progress, change).email).toMatchObject({
+    expect(findRecord(uncheckStep(progress, change), 'email')).toMatchObject({
       state: 'paused',
       stepsDone: ['change'],
     });
@@ -132,10 +146,10 @@ describe('after any sequence of actions', () => {
   function assertInvariant(checkRecords) {
     assert(
       property(array(actionArbitrary, { maxLength: 40, size: 'max' }), (actions) => {
-        let progressByFixId = {};
+        let progress = [];
         for (const { transition, ...change } of actions) {
-          progressByFixId = transition(progressByFixId, { ...change, fixes, now });
-          checkRecords(Object.values(progressByFixId));
+          progress = transition(progress, { ...change, fixes, now });
+          checkRecords(progress);
         }
       }),
       { seed: 20270108, numRuns: 300 },

@@ -1,5 +1,4 @@
 import { rankAreaIds } from '@/features/quickCheck/quickCheck.rules';
-import { getFixStatus } from './fixProgress.rules';
 
 const MAX_QUICK_WIN_MINUTES = 15;
 const MAX_QUICK_WIN_COUNT = 3;
@@ -17,20 +16,20 @@ function createAreaComparator(areaScores) {
  * Returns the highest-priority unfinished fix of the weakest area that has one, or undefined when
  * every fix is done. Without `areaScores`, every area is unrated.
  */
-export function selectTopFix({ fixes, progressByFixId, areaScores }) {
+export function selectTopFix(fixesWithStatus, areaScores) {
   const compareArea = createAreaComparator(areaScores);
-  const [topFix] = fixes
-    .filter((fix) => getFixStatus(progressByFixId, fix).state !== 'done')
+  const [topFix] = fixesWithStatus
+    .filter((fix) => fix.state !== 'done')
     .sort((left, right) => compareArea(left, right) || comparePriority(left, right));
   return topFix;
 }
 
 /** Returns up to three quick wins. Sorting by priority before area spreads them across areas. */
-export function selectQuickWins({ fixes, progressByFixId, areaScores }) {
+export function selectQuickWins(fixesWithStatus, areaScores) {
   const compareArea = createAreaComparator(areaScores);
-  return fixes
+  return fixesWithStatus
     .filter((fix) => fix.quickWin && fix.minutes <= MAX_QUICK_WIN_MINUTES)
-    .filter((fix) => !['active', 'done'].includes(getFixStatus(progressByFixId, fix).state))
+    .filter((fix) => fix.state !== 'active' && fix.state !== 'done')
     .sort((left, right) => comparePriority(left, right) || compareArea(left, right))
     .slice(0, MAX_QUICK_WIN_COUNT);
 }
