@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
-import { useServices } from '@/providers/ServicesContext';
 import { convertMarkdownToSpeech } from '@/utils/markdown';
 import { useCurrentGuide } from './CurrentGuideContext';
 import { replacePart } from './guideNavigation';
 import { getChapterPartId } from './guideProgress.rules';
 import { recordChapterRead, recordPartOpened } from './guideProgress.store';
+import { useChapterImageUri } from './useChapterImageUri';
 
 /** `chapterNumber` counts from 1. `chapter` is undefined when the guide has no such chapter. */
 export function useChapter(chapterNumber) {
-  const { files } = useServices();
   const guide = useCurrentGuide();
   const chapter = guide.chapters[chapterNumber - 1];
   const isLastChapter = chapterNumber === guide.chapters.length;
@@ -31,7 +30,7 @@ export function useChapter(chapterNumber) {
   return {
     guide,
     chapter,
-    imageUri: chapter?.image && files.getAssetUri(chapter.image.assetName),
+    imageUri: useChapterImageUri(chapter?.image),
     isFirstChapter: chapterNumber === 1,
     isLastChapter,
     readAloud,
