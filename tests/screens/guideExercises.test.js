@@ -64,7 +64,7 @@ describe('practice', () => {
 
   test('completing the last item saves the practice as done', async () => {
     await pressControls(['Show me', 'Next example', 'Show me', 'Next example', 'Show me']);
-    expect((await readStoredState('guideProgress')).progressRecords).toMatchObject([
+    expect((await readStoredState('guideProgress')).progress).toMatchObject([
       { practiceDone: true },
     ]);
   });
@@ -105,7 +105,7 @@ describe('quiz', () => {
     await pressControls([...listQuizControlNames(4), 'Try again', ...listQuizControlNames(2)]);
     expect(await readStoredState('guideProgress')).toMatchObject({
       quizAttempts: [{ score: 4 }, { score: 2 }],
-      progressRecords: [{ bestQuizScore: 4 }],
+      progress: [{ bestQuizScore: 4 }],
     });
   });
 

@@ -1,5 +1,11 @@
-import { screen } from '@testing-library/react-native';
-import { createGuideProgressRecords, createUpdatedGuide, phishingGuide } from '../support/guides';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeFiles } from '../../dev/fakes/files';
+import {
+  createGuideProgressRecords,
+  createUpdatedGuide,
+  guideWithImage,
+  phishingGuide,
+} from '../support/guides';
 import {
   pressControl,
   readStoredState,
@@ -52,7 +58,7 @@ describe('the reader', () => {
   test('a chapter that is read twice is saved once', async () => {
     await renderApp({ path: '/guides/phishing/chapters/1' });
     for (const name of ['Next', 'Back', 'Next']) await pressControl(name);
-    expect((await readStoredState('guideProgress')).progressRecords).toMatchObject([
+    expect((await readStoredState('guideProgress')).progress).toMatchObject([
       { chaptersRead: [0] },
     ]);
   });
@@ -106,5 +112,37 @@ describe('the reader', () => {
   ])('%s shows the not-found state', async (path, title) => {
     await renderApp({ path });
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+});
+
+describe('a chapter image', () => {
+  async function renderChapter({ isImageDownloaded }) {
+    const files = createFakeFiles();
+    if (isImageDownloaded) await files.downloadAsset('parcel-text.png', '/assets/parcel-text.png');
+    return renderApp({
+      path: '/guides/phishing/chapters/1',
+      records: { guideUpdates: { downloadedGuides: [guideWithImage] } },
+      alertsScenario: 'server-error',
+      serviceOverrides: { files },
+    });
+  }
+
+  test('is shown from the downloaded file', async () => {
+    await renderChapter({ isImageDownloaded: true });
+    expect(screen.getByRole('img', { name: 'A fake parcel text' })).toHaveProp('source', {
+      uri: 'file:///assets/parcel-text.png',
+    });
+  });
+
+  test('is not requested when its chapter opens', async () => {
+    const { files } = await renderChapter({ isImageDownloaded: false });
+    expect(files.assetUrls.size).toBe(0);
+    expect(screen.queryByRole('img')).toBeNull();
+  });
+
+  test('is left out when its file is not a valid image', async () => {
+    await renderChapter({ isImageDownloaded: true });
+    fireEvent(screen.getByRole('img'), 'error');
+    expect(screen.queryByRole('img')).toBeNull();
   });
 });

@@ -12,7 +12,7 @@ export function createGuideProgressRecords(progress) {
     lastPartId: null,
     ...progress,
   };
-  return { guideProgress: { progressRecords: [record] } };
+  return { guideProgress: { progress: [record] } };
 }
 
 export function createUpdatedGuide(overrides) {
@@ -23,6 +23,16 @@ export function createUpdatedGuide(overrides) {
     ...overrides,
   };
 }
+
+export const guideWithImage = createUpdatedGuide({
+  chapters: [
+    {
+      title: 'A new chapter',
+      body: 'New text.',
+      image: { assetName: 'parcel-text.png', altText: 'A fake parcel text' },
+    },
+  ],
+});
 
 /** Returns the names of the controls to press, in order, to finish the phishing quiz with `score`. */
 export function listQuizControlNames(score) {

@@ -10,7 +10,7 @@ const FINISHED_PROGRESS = {
 
 function createReadingState(progress, chapterCount = 4) {
   const guide = { ...phishingGuide, chapters: Array(chapterCount).fill(phishingGuide.chapters[0]) };
-  return getReadingState(guide, createGuideProgressRecords(progress).guideProgress.progressRecords);
+  return getReadingState(guide, createGuideProgressRecords(progress).guideProgress.progress);
 }
 
 test('a guide without a record of its own is new', () => {

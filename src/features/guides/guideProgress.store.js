@@ -24,21 +24,21 @@ const zQuizAttempt = z.object({
 export const useGuideProgressStore = createPersistedStore({
   name: 'guideProgress',
   schema: z.object({
-    progressRecords: z.array(zGuideProgress),
+    progress: z.array(zGuideProgress),
     quizAttempts: z.array(zQuizAttempt),
   }),
-  defaults: { progressRecords: [], quizAttempts: [] },
+  defaults: { progress: [], quizAttempts: [] },
 });
 
-function applyProgressChanges(progressRecords, guideId, getChanges) {
-  const progress = selectGuideProgress(progressRecords, guideId);
-  const otherRecords = progressRecords.filter((record) => record.guideId !== guideId);
-  return [...otherRecords, { ...progress, ...getChanges(progress) }];
+function applyProgressChanges(progress, guideId, getChanges) {
+  const currentRecord = selectGuideProgress(progress, guideId);
+  const otherRecords = progress.filter((record) => record.guideId !== guideId);
+  return [...otherRecords, { ...currentRecord, ...getChanges(currentRecord) }];
 }
 
 function updateProgress(guideId, getChanges) {
-  useGuideProgressStore.setState(({ progressRecords }) => ({
-    progressRecords: applyProgressChanges(progressRecords, guideId, getChanges),
+  useGuideProgressStore.setState(({ progress }) => ({
+    progress: applyProgressChanges(progress, guideId, getChanges),
   }));
 }
 
@@ -58,11 +58,11 @@ export function recordPracticeDone(guideId) {
 
 /** Saves the attempt and the guide's best score. An `id` that is already saved is ignored. */
 export function recordQuizAttempt({ id, guideId, score }) {
-  const { progressRecords, quizAttempts } = useGuideProgressStore.getState();
+  const { progress, quizAttempts } = useGuideProgressStore.getState();
   if (quizAttempts.some((attempt) => attempt.id === id)) return;
   useGuideProgressStore.setState({
     quizAttempts: [...quizAttempts, { id, guideId, at: new Date().toISOString(), score }],
-    progressRecords: applyProgressChanges(progressRecords, guideId, ({ bestQuizScore }) => ({
+    progress: applyProgressChanges(progress, guideId, ({ bestQuizScore }) => ({
       bestQuizScore: Math.max(bestQuizScore ?? 0, score),
     })),
   });

@@ -2,15 +2,13 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
 import { convertMarkdownToSpeech } from '@/utils/markdown';
-import { useCurrentGuide } from './CurrentGuideContext';
 import { replacePart } from './guideNavigation';
 import { getChapterPartId } from './guideProgress.rules';
 import { recordChapterRead, recordPartOpened } from './guideProgress.store';
 import { useChapterImageUri } from './useChapterImageUri';
 
 /** `chapterNumber` counts from 1. `chapter` is undefined when the guide has no such chapter. */
-export function useChapter(chapterNumber) {
-  const guide = useCurrentGuide();
+export function useChapter(guide, chapterNumber) {
   const chapter = guide.chapters[chapterNumber - 1];
   const isLastChapter = chapterNumber === guide.chapters.length;
   const readAloud = useReadAloud(
@@ -28,7 +26,6 @@ export function useChapter(chapterNumber) {
   }
 
   return {
-    guide,
     chapter,
     imageUri: useChapterImageUri(chapter?.image),
     isFirstChapter: chapterNumber === 1,

@@ -1,9 +1,7 @@
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
-import { useCurrentGuide } from './CurrentGuideContext';
 import { useReadingStates } from './useReadingStates';
 
-export function useGuideOverview() {
-  const guide = useCurrentGuide();
+export function useGuideOverview(guide) {
   const [readingState] = useReadingStates([guide]);
   return { readingState, readAloud: useReadAloud(`${guide.title}.\n${guide.summary}`) };
 }

@@ -1,12 +1,10 @@
 import { useEffect, useState } from 'react';
 import { usePractice } from '@/features/practice/usePractice';
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
-import { useCurrentGuide } from './CurrentGuideContext';
 import { replacePart } from './guideNavigation';
 import { recordPartOpened, recordPracticeDone } from './guideProgress.store';
 
-export function useGuidePractice() {
-  const guide = useCurrentGuide();
+export function useGuidePractice(guide) {
   // An update that arrives during the practice must not change its items.
   const [items] = useState(guide.practice);
   const [itemIndex, setItemIndex] = useState(0);
@@ -25,7 +23,6 @@ export function useGuidePractice() {
   }
 
   return {
-    guide,
     practice,
     itemNumber: itemIndex + 1,
     itemCount: items.length,

@@ -3,7 +3,6 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
 import { playResultHaptic } from '@/utils/haptics';
-import { useCurrentGuide } from './CurrentGuideContext';
 import { recordPartOpened, recordQuizAttempt } from './guideProgress.store';
 import {
   calculateQuizScore,
@@ -50,8 +49,7 @@ function describeResult({ questions, answerIndexes }) {
 }
 
 /** Returns the current `question`, or the `result` once the last question has been left. */
-export function useQuiz() {
-  const guide = useCurrentGuide();
+export function useQuiz(guide) {
   const [{ bestQuizScore }] = useReadingStates([guide]);
   const [attempt, setAttempt] = useState(() => createAttempt(guide.quiz));
   const { questions, questionIndex } = attempt;
@@ -74,7 +72,6 @@ export function useQuiz() {
   }
 
   return {
-    guide,
     questionCount: questions.length,
     question,
     result,

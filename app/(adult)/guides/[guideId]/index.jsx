@@ -6,13 +6,18 @@ import { GuideContents } from '@/components/guides/GuideContents';
 import { GuideSummary } from '@/components/guides/GuideSummary';
 import { ResumeButton } from '@/components/guides/ResumeButton';
 import { openPart } from '@/features/guides/guideNavigation';
+import { GuideRoute } from '@/features/guides/GuideRoute';
 import { useGuideOverview } from '@/features/guides/useGuideOverview';
 import { goBack } from '@/utils/navigation';
 
-export default function GuideOverviewScreen() {
+export default function GuideOverviewRoute() {
+  return <GuideRoute screen={GuideOverviewScreen} />;
+}
+
+function GuideOverviewScreen({ guide }) {
   const { t } = useTranslation('guides');
-  const { readingState, readAloud } = useGuideOverview();
-  const { guide, parts } = readingState;
+  const { readingState, readAloud } = useGuideOverview(guide);
+  const { parts } = readingState;
   const doneCount = parts.filter((part) => part.isDone).length;
   const handleOpenPart = (part) => openPart(guide.id, part.id);
 

@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PracticeScreen } from '@/components/practice/PracticeScreen';
 import { closePart } from '@/features/guides/guideNavigation';
+import { GuideRoute } from '@/features/guides/GuideRoute';
 import { useGuidePractice } from '@/features/guides/useGuidePractice';
 
-export default function GuidePracticeScreen() {
+export default function GuidePracticeRoute() {
+  return <GuideRoute screen={GuidePracticeScreen} />;
+}
+
+function GuidePracticeScreen({ guide }) {
   const { t } = useTranslation('guides');
-  const { guide, practice, itemNumber, itemCount, isLastItem, readAloud, finishItem } =
-    useGuidePractice();
+  const { practice, itemNumber, itemCount, isLastItem, readAloud, finishItem } =
+    useGuidePractice(guide);
   const position = t('practice.position', { number: itemNumber, total: itemCount });
 
   return (

@@ -2,16 +2,21 @@ import { router } from 'expo-router';
 import { QuizQuestionScreen } from '@/components/guides/QuizQuestionScreen';
 import { QuizResultScreen } from '@/components/guides/QuizResultScreen';
 import { closePart } from '@/features/guides/guideNavigation';
+import { GuideRoute } from '@/features/guides/GuideRoute';
 import { useQuiz } from '@/features/guides/useQuiz';
 
-export default function QuizScreen() {
-  const quiz = useQuiz();
-  const handleBack = () => closePart(quiz.guide.id);
+export default function QuizRoute() {
+  return <GuideRoute screen={QuizScreen} />;
+}
+
+function QuizScreen({ guide }) {
+  const quiz = useQuiz(guide);
+  const handleBack = () => closePart(guide.id);
 
   if (quiz.result) {
     return (
       <QuizResultScreen
-        guide={quiz.guide}
+        guide={guide}
         result={quiz.result}
         bestScore={quiz.bestQuizScore}
         readAloud={quiz.readAloud}

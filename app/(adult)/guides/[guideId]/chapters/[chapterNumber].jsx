@@ -12,14 +12,18 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { StepBar } from '@/components/common/StepBar';
 import { ChapterImage } from '@/components/guides/ChapterImage';
 import { closePart } from '@/features/guides/guideNavigation';
+import { GuideRoute } from '@/features/guides/GuideRoute';
 import { useChapter } from '@/features/guides/useChapter';
 import { openHelp } from '@/utils/navigation';
 
-export default function ChapterScreen() {
+export default function ChapterRoute() {
+  return <GuideRoute screen={ChapterScreen} />;
+}
+
+function ChapterScreen({ guide }) {
   const { t } = useTranslation('guides');
   const chapterNumber = Number(useLocalSearchParams().chapterNumber);
   const {
-    guide,
     chapter,
     imageUri,
     isFirstChapter,
@@ -27,7 +31,7 @@ export default function ChapterScreen() {
     readAloud,
     finishChapter,
     openPreviousChapter,
-  } = useChapter(chapterNumber);
+  } = useChapter(guide, chapterNumber);
   const position = t('chapter.position', { number: chapterNumber, total: guide.chapters.length });
   const handleBack = () => closePart(guide.id);
 
