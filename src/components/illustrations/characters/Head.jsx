@@ -41,7 +41,9 @@ export function Head({ person, expression, isBlinking }) {
       <Path d={front} fill={hair} />
       <Stroke d={highlight} color={palette.white} width={1.6} opacity={0.22} />
       <Mouth expression={expression} y={build.mouthY} scale={build.mouthScale} />
-      {hasTear && <Path d="M-12 6q4 6 0 6t0-6z" fill={palette.ice} />}
+      {hasTear && build.lifeStage === 'child' && (
+        <Path d="M-12 6q4 6 0 6t0-6z" fill={palette.ice} />
+      )}
       {accessories[accessory]}
     </>
   );

@@ -15,7 +15,7 @@ export const hairstyles = {
   },
   bob: {
     back: 'M-27-2a27 25 0 0 1 54 0v16q0 8-9 8h-36q-9 0-9-8z',
-    front: 'M-26 9q-3-35 26-35t26 35q-7-3-8-20h-36q-1 17-8 20z',
+    front: 'M-26 9q-3-35 26-35t26 35l-8 6q3-14 0-26h-36q-3 12 0 26z',
     highlight: 'M-16-18q6-5 14-5',
   },
   curls: {

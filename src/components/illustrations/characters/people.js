@@ -23,7 +23,7 @@ const teenager = {
   headScale: 0.82,
   face: TAPERED_FACE,
   eyeRadius: 2.5,
-  eyelids: 'M-13.5-1.2q4-2.6 8-.6M13.5-1.2q-4-2.6-8-.6',
+  eyelids: 'M-13.3-1.2q3.6-3.4 7.3-.8M13.3-1.2q-3.6-3.4-7.3-.8',
   mouthY: 14,
   mouthScale: 0.84,
   blushOpacity: 0.12,
