@@ -65,6 +65,7 @@ export const townDrawings = {
       <Rect x={206} y={124} width={114} height={42} fill={palette.brownDark} />
       <Stroke d="M204 122h116" color={palette.tan} width={6} />
       <Rect x={278} y={98} width={32} height={22} rx={4} fill={palette.steel} />
+      <Stroke d="M285 114h18M287 104h.1M294 104h.1" color={palette.slateDark} />
       <Path d="M222 108h13l-2 11h-9zM242 108h13l-2 11h-9z" fill={palette.cream} />
       {/* Table */}
       <Stroke d="M52 138v30M42 169h20" color={palette.plumLight} />

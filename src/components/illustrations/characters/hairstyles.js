@@ -36,7 +36,7 @@ export const hairstyles = {
   },
   long: {
     back: 'M-25-3a25 25 0 0 1 50 0q0 20 5 38q1 14-14 15h-32q-15-1-14-15q5-18 5-38z',
-    front: `${SIDE_PARTING}M-24 0h4q0 16 7 24q3 20-8 32q-9-14-3-56z`,
+    front: `${SIDE_PARTING}M-25-4h6q-1 20 6 28q3 20-8 32q-10-14-4-60z`,
     highlight: 'M-15-16q8-7 18-7',
   },
   curtains: {

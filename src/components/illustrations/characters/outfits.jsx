@@ -47,7 +47,7 @@ export const outfits = {
   ),
   hoodie: (
     <>
-      <Stroke d="M-12 0q12 15 24 0" color={palette.ink} width={6} opacity={0.25} />
+      <Stroke d="M-10 3.6q10 10 20 0" color={palette.ink} width={6} opacity={0.25} />
       <Stroke d="M-4 9v13M4 9v10" color={palette.paper} width={1.4} />
       <Path d="M-9 32H9l4 13h-26z" fill={palette.ink} opacity={0.18} />
       <Stroke d="M-16 50h32" color={palette.ink} width={3} opacity={0.18} />

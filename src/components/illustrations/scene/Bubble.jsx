@@ -18,17 +18,24 @@ function estimateTextWidth(text) {
 }
 
 /** Speech (with a tail that points at `x`) or an on-screen message, kept inside the scene. */
-export function Bubble({ text, x, y = 21, scale, hasTail, fill = palette.white }) {
+export function Bubble({ text, x, y = 21, scale, hasTail }) {
   const width = estimateTextWidth(text) + PADDING * 2;
   const minX = EDGE_MARGIN + width / 2;
   const centerX = Math.min(Math.max(x, minX), SCENE_WIDTH - minX);
   return (
     <Layer x={centerX} y={y} scale={scale}>
-      <Rect x={-width / 2} y={-HEIGHT / 2} width={width} height={HEIGHT} rx={12} fill={fill} />
+      <Rect
+        x={-width / 2}
+        y={-HEIGHT / 2}
+        width={width}
+        height={HEIGHT}
+        rx={12}
+        fill={palette.white}
+      />
       {hasTail ? (
-        <RoundedPath d={`M${x - centerX - 6} 12h12l-6 8z`} fill={fill} radius={1} />
+        <RoundedPath d={`M${x - centerX - 6} 12h12l-6 8z`} fill={palette.white} radius={1} />
       ) : (
-        <Rect x={-width / 2} width={HEIGHT / 2} height={HEIGHT / 2} rx={2} fill={fill} />
+        <Rect x={-width / 2} width={HEIGHT / 2} height={HEIGHT / 2} rx={2} fill={palette.white} />
       )}
       <Text
         y={5}

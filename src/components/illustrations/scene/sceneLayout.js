@@ -3,6 +3,7 @@ import { people } from '../characters/people';
 export const SCENE_WIDTH = 320;
 export const SCENE_HEIGHT = 200;
 const CENTER_X = SCENE_WIDTH / 2;
+const DEVICE_POSES = ['phone', 'tablet'];
 
 // Every framing keeps heads below y = 38, which leaves the top band free for the bubble.
 const FRAMINGS = {
@@ -62,11 +63,15 @@ export function selectFraming(characterNames) {
   return lifeStages.every((stage) => stage === 'child') ? FRAMINGS.children : FRAMINGS.mixedAges;
 }
 
-/** A bubble beside a device is a message on that device, so that its holder does not say it. */
+/**
+ * Returns the character that the bubble points at, or undefined when that is ambiguous: it could
+ * be either of two people, or a message on a device.
+ */
 function findSpeaker(characters) {
-  const stranger = characters.find(({ name }) => name === 'stranger');
-  const hasDevice = characters.some(({ pose }) => pose === 'phone' || pose === 'tablet');
-  return stranger ?? (hasDevice ? undefined : characters[0]);
+  if (characters.length === 1 && !DEVICE_POSES.includes(characters[0].pose)) {
+    return characters[0];
+  }
+  return characters.find(({ name }) => name === 'stranger');
 }
 
 /** Positions a scene's characters, objects and bubble. Characters face the centre. */
