@@ -1,6 +1,6 @@
 import day199 from './stories/day-199.json';
 import oneMoreCrate from './stories/one-more-crate.json';
-import theOtherAda from './stories/the-other-ada.json';
+import theOtherPriya from './stories/the-other-priya.json';
 import bullying from './topics/bullying.json';
 import identity from './topics/identity.json';
 import money from './topics/money.json';
@@ -21,4 +21,4 @@ export const topics = [
   money,
 ];
 
-export const stories = [day199, oneMoreCrate, theOtherAda];
+export const stories = [day199, oneMoreCrate, theOtherPriya];
