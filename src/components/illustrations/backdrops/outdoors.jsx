@@ -21,7 +21,8 @@ export const outdoorDrawings = {
       {/* Slide */}
       <Stroke d="M278 164V82M306 164V82M278 112h28M278 130h28M278 148h28" color={palette.denim} />
       <RoundedPath d="M272 82l20-20 20 20z" fill={palette.redDark} />
-      <Stroke d="M276 110c-26 0-30 50-62 50" color={palette.gold} width={7} />
+      <Path d="M278 106c-44 0-48 50-92 50v8h92z" fill={palette.denimDark} />
+      <Stroke d="M278 106c-44 0-48 52-92 52" color={palette.denim} width={6} />
       <Bush x={150} y={146} scale={0.8} />
     </>
   ),

@@ -3,7 +3,6 @@ import { people } from '../characters/people';
 export const SCENE_WIDTH = 320;
 export const SCENE_HEIGHT = 200;
 const CENTER_X = SCENE_WIDTH / 2;
-const DEVICE_POSES = ['phone', 'tablet'];
 
 // Every framing keeps heads below y = 38, which leaves the top band free for the bubble.
 const FRAMINGS = {
@@ -63,17 +62,6 @@ export function selectFraming(characterNames) {
   return lifeStages.every((stage) => stage === 'child') ? FRAMINGS.children : FRAMINGS.mixedAges;
 }
 
-/**
- * Returns the character that the bubble points at, or undefined when that is ambiguous: it could
- * be either of two people, or a message on a device.
- */
-function findSpeaker(characters) {
-  if (characters.length === 1 && !DEVICE_POSES.includes(characters[0].pose)) {
-    return characters[0];
-  }
-  return characters.find(({ name }) => name === 'stranger');
-}
-
 /** Positions a scene's characters, objects and bubble. Characters face the centre. */
 export function calculateSceneLayout(scene) {
   const { characterXs, objectSlots } = SLOTS[scene.characters.length][scene.objects.length];
@@ -86,7 +74,8 @@ export function calculateSceneLayout(scene) {
     const [x, y, size] = objectSlots[index];
     return { name, x, y, size };
   });
-  const speaker = findSpeaker(characters);
+  // A scene names no speaker, so only the stranger's messages can be attributed with a tail.
+  const speaker = characters.find(({ name }) => name === 'stranger');
   const bubble = scene.bubble
     ? { text: scene.bubble, x: speaker?.x ?? CENTER_X, hasTail: Boolean(speaker) }
     : null;
