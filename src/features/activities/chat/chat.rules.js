@@ -19,17 +19,14 @@ export function getCurrentNode(game, selectedChoices) {
   return getNode(game, selectedChoices.at(-1)?.nextNodeId ?? game.startNodeId);
 }
 
-/** Returns `selectedChoices` unchanged unless the current node offers `choice`. */
-export function addChoice(game, selectedChoices, choice) {
-  const isOffered = getCurrentNode(game, selectedChoices).choices?.includes(choice);
-  return isOffered ? [...selectedChoices, choice] : selectedChoices;
-}
-
-/** Returns `{ kind, text }` entries, where `kind` is incoming, outgoing, action or note. */
-export function buildTranscript(game, selectedChoices) {
+/**
+ * Returns the opening turn and one turn for each selected choice. A turn is an array of
+ * `{ kind, text }` entries, where `kind` is incoming, outgoing, action or note.
+ */
+export function buildTurns(game, selectedChoices) {
   return [
-    ...buildNodeEntries(getNode(game, game.startNodeId)),
-    ...selectedChoices.flatMap((choice) => [
+    buildNodeEntries(getNode(game, game.startNodeId)),
+    ...selectedChoices.map((choice) => [
       { kind: choice.isAction ? 'action' : 'outgoing', text: choice.label },
       ...buildNodeEntries(getNode(game, choice.nextNodeId)),
     ]),

@@ -1,10 +1,6 @@
 /** `lastAttempt` is null or `{ card, isCorrect }`. */
 export const INITIAL_SORT_STATE = { sortedCount: 0, lastAttempt: null };
 
-export function isCorrectCategory(card, categoryId) {
-  return card.categoryId === categoryId;
-}
-
 export function getUnsortedCards(game, state) {
   return game.cards.slice(state.sortedCount);
 }
@@ -17,7 +13,7 @@ export function getSortedCards(game, state, categoryId) {
 export function sortTopCard(game, state, categoryId) {
   const [card] = getUnsortedCards(game, state);
   if (!card) return state;
-  const isCorrect = isCorrectCategory(card, categoryId);
+  const isCorrect = card.categoryId === categoryId;
   return {
     sortedCount: isCorrect ? state.sortedCount + 1 : state.sortedCount,
     lastAttempt: { card, isCorrect },

@@ -25,9 +25,7 @@ export function getCurrentPage(story, state) {
   return getPage(story, state.pageIds.at(-1));
 }
 
-/** Returns `state` unchanged unless `pageId` follows the current page, as on a double tap. */
 export function openPage(story, state, pageId) {
-  if (!getNextPageIds(story, state.pageIds.at(-1)).includes(pageId)) return state;
   const isNewEnding = getPage(story, pageId).ending && !state.foundEndingIds.includes(pageId);
   return {
     pageIds: [...state.pageIds, pageId],

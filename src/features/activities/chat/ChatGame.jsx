@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityButton } from '@/components/activities/ActivityButton';
+import { ActivityFeedback } from '@/components/activities/ActivityFeedback';
+import { ActivityHeader } from '@/components/activities/ActivityHeader';
+import { ChatChoices } from '@/components/activities/chat/ChatChoices';
+import { ChatScreen } from '@/components/activities/chat/ChatScreen';
+import { FinishButton } from '@/components/activities/FinishButton';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { usePlayer } from '../usePlayer';
+import { useChatGame } from './useChatGame';
+
+const OUTCOME_APPEARANCES = {
+  safe: { icon: 'shield', tone: 'success' },
+  risky: { icon: 'rewind', tone: 'info' },
+};
+
+export function ChatGame(playerProps) {
+  const { activity: game, onComplete } = playerProps;
+  const { t } = useTranslation('activities');
+  const chat = useChatGame(game);
+  const headerProps = usePlayer(playerProps, chat);
+  const { choices, ending } = chat;
+  const isSafe = ending?.outcome === 'safe';
+
+  const footer = ending && (
+    <ButtonRow>
+      <ActivityButton
+        variant={isSafe ? 'secondary' : 'primary'}
+        icon="rewind"
+        label={t('chat.rewind')}
+        onPress={chat.undoChoice}
+      />
+      <FinishButton variant={isSafe ? 'primary' : 'secondary'} onPress={onComplete} />
+    </ButtonRow>
+  );
+
+  return (
+    <ChatScreen
+      header={<ActivityHeader {...headerProps} />}
+      footer={footer}
+      contact={game.contact}
+      turns={chat.turns}
+      isTyping={chat.isTyping}
+    >
+      {choices && (
+        <ChatChoices
+          choices={choices}
+          canRewind={chat.canUndo}
+          onSelect={chat.selectChoice}
+          onRewind={chat.undoChoice}
+        />
+      )}
+      {ending && (
+        <ActivityFeedback feedback={{ ...ending, ...OUTCOME_APPEARANCES[ending.outcome] }} />
+      )}
+    </ChatScreen>
+  );
+}

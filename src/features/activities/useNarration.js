@@ -1,0 +1,7 @@
+import { useReadAloud } from '@/features/readAloud/useReadAloud';
+import { joinLines } from './narration';
+
+/** Reads `lines` on request, and automatically for the group that cannot read yet. */
+export function useNarration(ageGroup, lines) {
+  return useReadAloud(joinLines(lines), { isAutomatic: ageGroup.id === 'g1' });
+}
