@@ -6,8 +6,14 @@ import { GamePlayer } from '@/features/activities/GamePlayer';
 import { ReadPlayer } from '@/features/activities/read/ReadPlayer';
 import { StoryPlayer } from '@/features/activities/story/StoryPlayer';
 import { useActivitySession } from '@/features/activities/useActivitySession';
+import { VideoActivity } from '@/features/video/VideoActivity';
 
-const PLAYERS_BY_TYPE = { game: GamePlayer, story: StoryPlayer, topic: ReadPlayer };
+const PLAYERS_BY_TYPE = {
+  game: GamePlayer,
+  story: StoryPlayer,
+  topic: ReadPlayer,
+  video: VideoActivity,
+};
 
 export default function ActivityScreen() {
   const { activityId } = useLocalSearchParams();

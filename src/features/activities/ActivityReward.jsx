@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { RewardScreen } from '@/components/activities/reward/RewardScreen';
 import { getGroupContent } from '@/content/kids';
-import { useNarration } from './useNarration';
+import { useActivityReadAloud } from './useActivityReadAloud';
 
 export function ActivityReward({ activity, ageGroup, isRepeat, onReplay, onDone }) {
   const { t } = useTranslation('activities');
   const rewardKind = ageGroup.hasMascot ? 'star' : 'badge';
   const title = t(`reward.${rewardKind}.${isRepeat ? 'repeat' : 'first'}`);
-  const readAloud = useNarration(ageGroup, [title, activity.takeaway]);
+  const readAloud = useActivityReadAloud(ageGroup, [title, activity.takeaway]);
   const topic = getGroupContent(ageGroup.id).topics.find(({ id }) => id === activity.topicId);
 
   return (

@@ -5,7 +5,7 @@ import { PassphraseGame } from './passphrase/PassphraseGame';
 import { ProfileGame } from './profile/ProfileGame';
 import { SortGame } from './sort/SortGame';
 import { SpotGame } from './spot/SpotGame';
-import { useNarration } from './useNarration';
+import { useActivityReadAloud } from './useActivityReadAloud';
 
 const GAMES_BY_MECHANIC = {
   chat: ChatGame,
@@ -18,7 +18,10 @@ const GAMES_BY_MECHANIC = {
 export function GamePlayer(playerProps) {
   const { activity: game, ageGroup, onBack } = playerProps;
   const [hasStarted, setHasStarted] = useState(false);
-  const readAloud = useNarration(ageGroup, hasStarted ? [] : [game.title, game.instructions]);
+  const readAloud = useActivityReadAloud(
+    ageGroup,
+    hasStarted ? [] : [game.title, game.instructions],
+  );
   const Game = GAMES_BY_MECHANIC[game.mechanic];
 
   if (hasStarted) return <Game {...playerProps} />;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { joinLines } from './narration';
-import { useNarration } from './useNarration';
+import { useActivityReadAloud } from './useActivityReadAloud';
 
 /**
  * The behaviour that all players share: it reads `narration` aloud, sends `announcement` to screen
@@ -9,7 +9,7 @@ import { useNarration } from './useNarration';
  */
 export function usePlayer(playerProps, { progress, narration, announcement = [] }) {
   const { activity, ageGroup, onReachEnd, onBack } = playerProps;
-  const readAloud = useNarration(ageGroup, narration);
+  const readAloud = useActivityReadAloud(ageGroup, narration);
   useAnnouncement(joinLines(announcement));
 
   const hasEnded = progress.current === progress.total;

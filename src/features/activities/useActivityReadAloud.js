@@ -2,6 +2,6 @@ import { useReadAloud } from '@/features/readAloud/useReadAloud';
 import { joinLines } from './narration';
 
 /** Reads `lines` on request, and automatically for the group that cannot read yet. */
-export function useNarration(ageGroup, lines) {
+export function useActivityReadAloud(ageGroup, lines) {
   return useReadAloud(joinLines(lines), { isAutomatic: ageGroup.id === 'g1' });
 }
