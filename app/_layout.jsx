@@ -1,9 +1,13 @@
 import '@/i18n';
 import { Stack } from 'expo-router';
+import { AdultErrorBoundary } from '@/features/crash/AdultErrorBoundary';
 import { useAppMode } from '@/features/startup/useAppMode';
 import { useAppStartup } from '@/features/startup/useAppStartup';
 import { useStackOptions } from '@/hooks/useStackOptions';
 import { AppProviders } from '@/providers/AppProviders';
+
+// Each screen has its own boundary, so the navigator survives a crash and can still open Help.
+export const unstable_settings = { screenErrorBoundary: AdultErrorBoundary };
 
 export default function RootLayout() {
   const { isReady } = useAppStartup();

@@ -13,6 +13,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  leading,
   trailing,
   ...containerProps
 }) {
@@ -21,7 +22,7 @@ export function ListRow({
   return (
     <Container style={styles.row} {...containerProps}>
       <MediaRow
-        leading={icon && <IconTile icon={icon} tone={tone} />}
+        leading={icon ? <IconTile icon={icon} tone={tone} /> : leading}
         trailing={trailing ?? (isPressable && <Chevron />)}
       >
         <AppText variant="bodyBold" color={titleColor}>

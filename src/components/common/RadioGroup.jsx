@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 import { RadioOption } from './RadioOption';
 
-/** A single choice among `options`, each `{ value, label, description? }`. */
+/** A single choice among `options`, each `{ value, label, description?, illustration? }`. */
 export function RadioGroup({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -11,6 +11,7 @@ export function RadioGroup({ label, options, value, onChange }) {
           key={option.value}
           label={option.label}
           description={option.description}
+          illustration={option.illustration}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { MediaRow } from './MediaRow';
 
-export function RadioOption({ label, description, isSelected, onPress }) {
+export function RadioOption({ label, description, illustration, isSelected, onPress }) {
   return (
     <Card
       role="radio"
@@ -13,9 +13,10 @@ export function RadioOption({ label, description, isSelected, onPress }) {
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       <MediaRow
+        trailing={illustration}
         leading={<View style={[styles.indicator, isSelected && styles.selectedIndicator]} />}
       >
-        <AppText>{label}</AppText>
+        <AppText variant={illustration ? 'bodyLarge' : 'body'}>{label}</AppText>
         {description && (
           <AppText variant="caption" color="textSecondary">
             {description}

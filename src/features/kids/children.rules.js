@@ -28,16 +28,13 @@ export function applyProfileChanges(profile, { nickname, ageGroup }) {
   return { ...profile, nickname: normalizeNickname(nickname), ageGroup, recommendedTopicIds };
 }
 
-/** Returns the ids of the three weakest topics. `optionIndexes` holds one answer for each topic. */
+/** Returns the three weakest topics. `optionIndexes` holds one answer for each topic. */
 export function selectRecommendedTopics(topics, optionIndexes) {
   return topics
-    .map(({ id, question }, index) => ({
-      id,
-      points: question.options[optionIndexes[index]].points,
-    }))
+    .map((topic, index) => ({ topic, points: topic.question.options[optionIndexes[index]].points }))
     .sort((first, second) => first.points - second.points)
     .slice(0, RECOMMENDED_TOPIC_COUNT)
-    .map(({ id }) => id);
+    .map(({ topic }) => topic);
 }
 
 export function isActivityCompleted(progress, profileId, activityId) {

@@ -39,6 +39,14 @@ export function saveProfile(profileId, changes) {
   });
 }
 
+export function saveRecommendedTopics(profileId, recommendedTopicIds) {
+  useChildrenStore.setState(({ profiles }) => ({
+    profiles: profiles.map((profile) =>
+      profile.id === profileId ? { ...profile, recommendedTopicIds } : profile,
+    ),
+  }));
+}
+
 export function deleteProfile(profileId) {
   useChildrenStore.setState(({ profiles, progress }) => ({
     profiles: profiles.filter(({ id }) => id !== profileId),
