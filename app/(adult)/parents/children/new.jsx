@@ -1,0 +1,5 @@
+import { ProfileForm } from '@/features/parents/ProfileForm';
+
+export default function AddChildScreen() {
+  return <ProfileForm />;
+}
