@@ -1,5 +1,8 @@
+import ageGroups from '@/content/ageGroups.json';
 import helplines from '@/content/helplines.json';
 import regions from '@/content/regions.json';
+import { selectChildHelplines } from '@/features/help/helplines.rules';
+import helpStrings from '@/i18n/locales/en/help.json';
 
 const regionCodes = regions.map(({ regionCode }) => regionCode);
 
@@ -45,3 +48,20 @@ test('a companion is listed after the helpline that it accompanies', () => {
 
   expect(listIdsWhere(isMisordered)).toEqual([]);
 });
+
+test('helplines and interface labels use the same categories', () => {
+  expect(new Set(helplines.map(({ category }) => category))).toEqual(
+    new Set(Object.keys(helpStrings.categories)),
+  );
+});
+
+test.each(regionCodes.filter((regionCode) => regionCode !== 'ZZ'))(
+  "every age group's first helpline in %s is a support line that can be called",
+  (regionCode) => {
+    for (const { minAge, maxAge } of ageGroups) {
+      const [helpline] = selectChildHelplines({ regionCode, minAge, maxAge });
+
+      expect(helpline).toMatchObject({ category: 'child-support', phone: expect.any(String) });
+    }
+  },
+);

@@ -14,8 +14,9 @@ import { HelpStepCard } from './HelpStepCard';
 export function HelpFlowScreen({ helpFlow, onContact, onDone, children }) {
   const { t } = useTranslation('help');
   const isLargeText = useIsLargeText();
-  const { title, step, stepNumber, stepCount, ending, helplines, region, readAloud } = helpFlow;
-  const positionLabel = t('step.position', { stepNumber, stepCount });
+  const { title, step, progress, ending, helplines, region, readAloud } = helpFlow;
+  const { stepNumber, stepCount, isStepCountExact } = progress;
+  const positionLabel = t(isStepCountExact ? 'step.numberOfTotal' : 'step.number', progress);
 
   // Done ends the page, so that a second tap on Next cannot close the flow. At large text the
   // footer would scroll below every helpline, so the buttons follow the step instead.

@@ -28,6 +28,11 @@ const CATEGORY_TILES = {
   support: { icon: 'heart', tone: 'accent' },
 };
 
+function ContactText({ contact }) {
+  const isNumber = contact.method === 'phone' || contact.method === 'sms';
+  return <AppText variant={isNumber ? 'captionBold' : 'caption'}>{formatContact(contact)}</AppText>;
+}
+
 /**
  * A row of a ListGroup. `isDetailed` adds the purpose, hours and remaining contacts. Without
  * `canOpenWebsites`, a web address is text only. `onContact` receives an item of `listContacts`.
@@ -35,7 +40,8 @@ const CATEGORY_TILES = {
 export function HelplineRow({ helpline, isDetailed = false, canOpenWebsites = true, onContact }) {
   const { t } = useTranslation('help');
   const [mainContact, ...otherContacts] = listContacts(helpline);
-  const summary = helpline.area ?? t(`categories.${helpline.category}`);
+  const categoryLabel = !isDetailed && t(`categories.${helpline.category}`);
+  const subtitle = mainContact ? (helpline.area ?? categoryLabel) : helpline.purpose;
 
   function renderButton(contact) {
     if (contact.method === 'url' && !canOpenWebsites) return null;
@@ -49,10 +55,12 @@ export function HelplineRow({ helpline, isDetailed = false, canOpenWebsites = tr
         trailing={mainContact && renderButton(mainContact)}
       >
         <AppText variant="bodyBold">{helpline.name}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {mainContact ? summary : helpline.purpose}
-        </AppText>
-        {mainContact && <AppText variant="captionBold">{formatContact(mainContact)}</AppText>}
+        {subtitle && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+        {mainContact && <ContactText contact={mainContact} />}
       </MediaRow>
       {isDetailed && mainContact && (
         <>
@@ -62,7 +70,7 @@ export function HelplineRow({ helpline, isDetailed = false, canOpenWebsites = tr
           {helpline.hours && <Badge icon="clock" label={helpline.hours} />}
           {otherContacts.map((contact) => (
             <MediaRow key={contact.method} trailing={renderButton(contact)}>
-              <AppText variant="captionBold">{formatContact(contact)}</AppText>
+              <ContactText contact={contact} />
             </MediaRow>
           ))}
         </>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { EmergencyCard } from '@/components/help/EmergencyCard';
 import { HelpFlowScreen } from '@/components/help/HelpFlowScreen';
 import { RegionPrompt } from '@/components/help/RegionPrompt';
 import { OTHER_REGION_CODE } from '@/features/settings/settings.rules';
@@ -20,6 +21,9 @@ export function AdultHelpFlow({ flow }) {
       onContact={openContact}
       onDone={() => router.dismissTo(rootHref)}
     >
+      {isRegionUnsupported && !helpFlow.step.showsEmergencyNumber && (
+        <EmergencyCard emergencyNumbers={[]} />
+      )}
       {isRegionUnsupported && <RegionPrompt onPress={() => router.navigate('/region')} />}
     </HelpFlowScreen>
   );

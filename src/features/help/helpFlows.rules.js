@@ -29,12 +29,21 @@ export function appendStep(visitedSteps, stepId) {
   return canFollow ? [...visitedSteps, getStep(stepId)] : visitedSteps;
 }
 
-/** Counts the longest branch after `step`, so that the displayed total never grows. */
-export function countRemainingSteps(step) {
-  const branchLengths = listNextStepIds(step).map(
-    (stepId) => 1 + countRemainingSteps(getStep(stepId)),
-  );
-  return Math.max(0, ...branchLengths);
+function listBranchLengths(step) {
+  if (step.ending) return [0];
+  return listNextStepIds(step)
+    .flatMap((stepId) => listBranchLengths(getStep(stepId)))
+    .map((length) => length + 1);
+}
+
+/** `stepCount` assumes the shortest branch; it is exact once no answer can change it. */
+export function calculateProgress(visitedSteps) {
+  const branchLengths = listBranchLengths(visitedSteps.at(-1));
+  return {
+    stepNumber: visitedSteps.length,
+    stepCount: visitedSteps.length + Math.min(...branchLengths),
+    isStepCountExact: new Set(branchLengths).size === 1,
+  };
 }
 
 /** A step's `helplineSituation` applies until a later step sets another. */

@@ -1,6 +1,6 @@
 import {
   appendStep,
-  countRemainingSteps,
+  calculateProgress,
   findFlow,
   getHelplineSituation,
   getStep,
@@ -25,15 +25,21 @@ describe('appendStep', () => {
   });
 });
 
-describe('countRemainingSteps', () => {
-  test('is zero for an ending', () => {
-    expect(countRemainingSteps(getStep('invoice-end-paid'))).toBe(0);
+describe('calculateProgress', () => {
+  test('assumes the shortest branch before a question is answered', () => {
+    expect(calculateProgress([getStep('invoice-status')])).toEqual({
+      stepNumber: 1,
+      stepCount: 4,
+      isStepCountExact: false,
+    });
   });
 
-  test('counts the longest branch of a question', () => {
-    const longestBranchLength = 1 + countRemainingSteps(getStep('invoice-bank'));
-
-    expect(countRemainingSteps(getStep('invoice-status'))).toBe(longestBranchLength);
+  test('is exact after the last question', () => {
+    expect(calculateProgress(['invoice-status', 'invoice-bank'].map(getStep))).toEqual({
+      stepNumber: 2,
+      stepCount: 5,
+      isStepCountExact: true,
+    });
   });
 });
 

@@ -7,17 +7,18 @@ const RANKINGS_BY_SITUATION = {
   link: [['bank'], ['scam-report', 'police'], ['cyber', 'message-report', 'advice']],
   message: [['message-report'], ['message-report'], ['scam-report', 'police']],
   payment: [['bank'], ['advice'], ['scam-report', 'police'], ['support']],
-  loss: [['bank'], ['police', 'scam-report'], ['support']],
+  loss: [['bank'], ['police', 'scam-report'], ['support'], ['ombudsman']],
+  'non-bank-loss': [['police'], ['scam-report'], ['support'], ['bank']],
   invoice: [['bank'], ['police', 'scam-report'], ['business']],
-  account: [['cyber', 'identity'], ['police', 'scam-report'], ['bank']],
+  account: [['cyber'], ['police', 'scam-report'], ['bank'], ['identity']],
   partner: [['domestic-abuse'], ['support'], ['crisis']],
-  threat: [['support'], ['image-removal', 'cyber', 'advice', 'police'], ['crisis']],
+  threat: [['image-removal', 'cyber', 'advice', 'police', 'scam-report'], ['crisis'], ['support']],
   carer: [['older-people'], ['bank'], ['scam-report', 'police'], ['support']],
 };
 const CHILD_RANKING = [['child-support'], ['child-report'], ['image-removal']];
 const PARENT_RANKING = [['parent-support'], ['child-report'], ['child-support']];
 const MESSAGE_REPORTING_CATEGORIES = ['message-report', 'scam-report', 'police'];
-const SUPPORT_CATEGORIES = ['domestic-abuse', 'child-support', 'support'];
+const SUPPORT_CATEGORIES = ['domestic-abuse', 'child-support', 'support', 'crisis'];
 
 function selectRegionHelplines(regionCode) {
   return helplines.filter((helpline) => helpline.regionCode === regionCode);

@@ -5,7 +5,7 @@ import { useRegion } from '@/features/settings/useRegion';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import {
   appendStep,
-  countRemainingSteps,
+  calculateProgress,
   getHelplineSituation,
   selectRecoveryFacts,
 } from './helpFlows.rules';
@@ -58,8 +58,7 @@ export function useHelpFlow(flow, { onExit, childAgeRange = DEFAULT_CHILD_AGE_RA
   return {
     title: flow.title,
     step,
-    stepNumber: visitedSteps.length,
-    stepCount: visitedSteps.length + countRemainingSteps(step),
+    progress: calculateProgress(visitedSteps),
     ending,
     helplines,
     region,
