@@ -81,6 +81,13 @@ describe('the reader', () => {
     expect(screen.getByText(phishingGuide.summary)).toBeOnTheScreen();
   });
 
+  test('leaving a later part, then the summary, returns to the Guides tab', async () => {
+    await renderApp({ path: '/guides' });
+    for (const name of [/^Phishing/, /Chapter 4/, 'Try it out', 'Go back', 'Go back'])
+      await pressControl(name);
+    expect(screen.getByRole('heading', { name: 'Guides' })).toBeOnTheScreen();
+  });
+
   test('a Markdown heading has the heading role', async () => {
     await renderApp({ path: '/guides/phishing/chapters/1' });
     expect(screen.getByRole('heading', { name: 'The stories change' })).toBeOnTheScreen();

@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
-import { colors, minHeights, radii, spacing } from '@/theme';
+import { colors, minHeights, spacing } from '@/theme';
+
+// At large text, a label wraps instead of outgrowing a 320-point screen.
+const MAX_CHIP_WIDTH = 320;
 
 export function FilterChip({ label, isSelected, onPress }) {
   return (
@@ -20,10 +23,11 @@ export function FilterChip({ label, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: MAX_CHIP_WIDTH,
     minHeight: minHeights.control,
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,
-    borderRadius: radii.pill,
+    borderRadius: minHeights.control / 2,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,

@@ -31,5 +31,5 @@ export function ScamTypeFilter({ scamTypes, selectedId, onSelect }) {
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.gutter },
-  chips: { gap: spacing.small, paddingHorizontal: spacing.gutter },
+  chips: { alignItems: 'center', gap: spacing.small, paddingHorizontal: spacing.gutter },
 });

@@ -8,7 +8,7 @@ export function CallSample({ practice, bodyVariant }) {
   const [callerId, ...turns] = practice.lines;
   return (
     <>
-      <SampleHeader icon="phone-call" tone="success" trailingIcon="volume-2">
+      <SampleHeader icon="phone-call" tone="success">
         <PhraseLine isHeader phrases={callerId} practice={practice} variant="subheading" />
       </SampleHeader>
       <CallWaveform />

@@ -5,18 +5,17 @@ import { colors, radii, spacing, tones } from '@/theme';
 
 const AVATAR_SIZE = 38;
 
-/** The sender's row of a sample: an avatar, `children`, and a decorative `trailingIcon`. */
-export function SampleHeader({ icon, tone, trailingIcon, children }) {
-  const hasIcons = !useIsLargeText();
+/** The sender's row of a sample: an avatar, which is omitted at large text, and `children`. */
+export function SampleHeader({ icon, tone, children }) {
+  const hasAvatar = !useIsLargeText();
   return (
     <View style={styles.header}>
-      {hasIcons && (
+      {hasAvatar && (
         <View style={[styles.avatar, { backgroundColor: tones[tone].border }]}>
           <Icon name={icon} size={19} />
         </View>
       )}
       <View style={styles.sender}>{children}</View>
-      {hasIcons && trailingIcon && <Icon name={trailingIcon} size={19} color="textSecondary" />}
     </View>
   );
 }

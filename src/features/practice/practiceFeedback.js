@@ -30,8 +30,8 @@ function createConclusion({ conclusion }, { isGenuine, isSolved }) {
   const outcome = isSolved ? 'solved' : 'revealed';
   return {
     id: 'conclusion',
-    icon: 'check-circle',
-    tone: 'success',
+    icon: isSolved ? 'check-circle' : 'eye',
+    tone: isSolved ? 'success' : 'info',
     title: t(`practice:conclusion.${verdict}.${outcome}`),
     text: conclusion,
   };
@@ -41,10 +41,10 @@ function createConclusion({ conclusion }, { isGenuine, isSolved }) {
 export function createFeedbackMessages(item, state, lastResponse) {
   return [
     ...createResponseMessages(item, state, lastResponse),
+    ...(state.isComplete ? [createConclusion(item, state)] : []),
     ...state.revealedSigns.map((sign) => ({
       ...createSignMessage(sign, sign.title),
       quote: item.content.slice(sign.rangeStart, sign.rangeEnd),
     })),
-    ...(state.isComplete ? [createConclusion(item, state)] : []),
   ];
 }
