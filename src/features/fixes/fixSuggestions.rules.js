@@ -1,4 +1,5 @@
 import { rankAreaIds } from '@/features/quickCheck/quickCheck.rules';
+import { selectActiveFix } from './fixProgress.rules';
 
 const MAX_QUICK_WIN_MINUTES = 15;
 const MAX_QUICK_WIN_COUNT = 3;
@@ -22,6 +23,11 @@ export function selectTopFix(fixesWithStatus, areaScores) {
     .filter((fix) => fix.state !== 'done')
     .sort((left, right) => compareArea(left, right) || comparePriority(left, right));
   return topFix;
+}
+
+/** Returns the fix to work on next. The active fix comes first, so that one is done at a time. */
+export function selectNextFix(fixesWithStatus, areaScores) {
+  return selectActiveFix(fixesWithStatus) ?? selectTopFix(fixesWithStatus, areaScores);
 }
 
 /** Returns up to three quick wins. Sorting by priority before area spreads them across areas. */

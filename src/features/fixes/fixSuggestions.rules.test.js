@@ -1,4 +1,4 @@
-import { selectQuickWins, selectTopFix } from './fixSuggestions.rules';
+import { selectNextFix, selectQuickWins, selectTopFix } from './fixSuggestions.rules';
 
 function createFix(area, priority, overrides) {
   const id = `${area}-${priority}`;
@@ -53,6 +53,10 @@ describe('selectTopFix', () => {
   test('starts with passwords when there are no scores', () => {
     expect(selectTopFix(fixes).id).toBe('passwords-1');
   });
+});
+
+test('selectNextFix prefers the active fix to the top fix', () => {
+  expect(selectNextFix(applyState('active', ['scams-1']), areaScores).id).toBe('scams-1');
 });
 
 describe('selectQuickWins', () => {

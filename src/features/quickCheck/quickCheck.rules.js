@@ -2,14 +2,6 @@ import areas from '@/content/areas.json';
 
 export const MAX_SCORE = 100;
 
-// Ordered by descending minScore. No band uses the danger tone: a low score is not an emergency.
-const SCORE_BANDS = [
-  { id: 'excellent', minScore: 90, tone: 'success' },
-  { id: 'strong', minScore: 70, tone: 'success' },
-  { id: 'fair', minScore: 45, tone: 'warning' },
-  { id: 'low', minScore: 0, tone: 'primary' },
-];
-
 function sumValues(values) {
   return values.reduce((total, value) => total + value, 0);
 }
@@ -64,6 +56,8 @@ export function rankAreaIds(areaScores = {}) {
   return areas.map((area) => area.id).sort((left, right) => getSortKey(left) - getSortKey(right));
 }
 
-export function getScoreBand(score) {
-  return SCORE_BANDS.find((band) => score >= band.minScore);
+/** Returns the draft's current question, clamped in case the questions have since been reduced. */
+export function getDraftPosition(questions, draft) {
+  const index = Math.min(draft.questionIndex, questions.length - 1);
+  return { index, number: index + 1, total: questions.length };
 }

@@ -5,7 +5,7 @@ import {
   calculateOverallScore,
   countAnsweredQuestions,
   createAnswers,
-  getScoreBand,
+  getDraftPosition,
   rankAreaIds,
 } from './quickCheck.rules';
 
@@ -89,14 +89,12 @@ describe('rankAreaIds', () => {
   });
 });
 
-test.each([
-  [0, 'low'],
-  [44, 'low'],
-  [45, 'fair'],
-  [70, 'strong'],
-  [90, 'excellent'],
-])('score %i is in band %s', (score, expectedBandId) => {
-  expect(getScoreBand(score).id).toBe(expectedBandId);
+test('a draft beyond the last question is positioned on the last question', () => {
+  expect(getDraftPosition(questions, { questionIndex: 7 })).toEqual({
+    index: 2,
+    number: 3,
+    total: 3,
+  });
 });
 
 describe('for any answers to the bundled questions', () => {
