@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import areas from '@/content/areas.json';
 import fixes from '@/content/fixes.json';
 
@@ -35,6 +36,10 @@ test('every fix has 4 to 8 steps', () => {
 
 test('every fix has a reason and an outcome', () => {
   expect(fixes.filter((fix) => !fix.reason || !fix.outcome)).toEqual([]);
+});
+
+test('every fix names a Feather icon', () => {
+  expect(fixes.filter((fix) => !Feather.glyphMap[fix.icon])).toEqual([]);
 });
 
 test('every step with menu paths covers iOS and Android', () => {
