@@ -12,4 +12,6 @@ export const states = [
   { name: 'alerts-offline-saved', path: '/alerts', records, isOnline: false },
   { name: 'alerts-offline-unsaved', path: '/alerts', isOnline: false },
   { name: 'alerts-server-error', path: '/alerts', records, alertsScenario: 'server-error' },
+  { name: 'alerts-detail', path: '/alerts/sample-parcel-texts', records },
+  { name: 'alerts-detail-missing', path: '/alerts/withdrawn', records },
 ];
