@@ -87,10 +87,12 @@ export function findLinkDomains(text) {
 }
 
 /**
- * Returns `{ text, guideId, situation }` for `signs`. The entries are ordered most specific first,
- * and the last one also serves a message with no signs.
+ * Returns `{ text, guideId, situation }` for `signs`; `situation` is null when no single help flow
+ * fits. The entries are ordered most specific first, and the last serves a message with no signs.
  */
-export function selectAdvice(signs) {
-  const advice = adviceEntries.find(({ signIds }) => signs.some(({ id }) => signIds.includes(id)));
-  return advice ?? adviceEntries.at(-1);
+export function selectAdvice(signs, { hasLink }) {
+  const advice =
+    adviceEntries.find(({ signIds }) => signs.some(({ id }) => signIds.includes(id))) ??
+    adviceEntries.at(-1);
+  return advice.situation === 'link' && !hasLink ? { ...advice, situation: null } : advice;
 }

@@ -95,12 +95,19 @@ describe('findLinkDomains', () => {
 
 describe('selectAdvice', () => {
   test('prefers the most specific sign to the first one', () => {
-    const advice = selectAdvice([{ id: 'moneyRequest' }, { id: 'newNumber' }]);
+    const advice = selectAdvice([{ id: 'moneyRequest' }, { id: 'newNumber' }], { hasLink: false });
 
     expect(advice.guideId).toBe('family-emergency');
   });
 
   test('gives general advice when there are no signs', () => {
-    expect(selectAdvice([]).id).toBe('general');
+    expect(selectAdvice([], { hasLink: false }).id).toBe('general');
+  });
+
+  test.each([
+    [true, 'link'],
+    [false, null],
+  ])('with hasLink %s, the help situation of a phishing sign is %s', (hasLink, expected) => {
+    expect(selectAdvice([{ id: 'accountThreat' }], { hasLink }).situation).toBe(expected);
   });
 });
