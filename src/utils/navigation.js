@@ -9,3 +9,11 @@ export function goBack(fallbackHref) {
 export function openHelp() {
   router.navigate('/help');
 }
+
+export function openAlert(alertId) {
+  router.navigate({ pathname: '/alerts/[alertId]', params: { alertId } });
+}
+
+export function openGuide(guideId) {
+  router.navigate({ pathname: '/guides/[guideId]', params: { guideId } });
+}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { AlertCard } from '@/components/alerts/AlertCard';
@@ -10,7 +9,7 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { useAlertList } from '@/features/alerts/useAlertList';
 import { colors } from '@/theme';
 import { formatDayAndTime } from '@/utils/dates';
-import { openHelp } from '@/utils/navigation';
+import { openAlert, openHelp } from '@/utils/navigation';
 
 export default function AlertsScreen() {
   const { t } = useTranslation('alerts');
@@ -24,10 +23,7 @@ export default function AlertsScreen() {
       header={<TabHeader title={t('title')} subtitle={subtitle} onGetHelp={openHelp} />}
       data={alerts}
       renderItem={({ item: alert }) => (
-        <AlertCard
-          alert={alert}
-          onPress={() => router.navigate(`/alerts/${encodeURIComponent(alert.id)}`)}
-        />
+        <AlertCard alert={alert} onPress={() => openAlert(alert.id)} />
       )}
       ListEmptyComponent={
         <AlertsEmptyState

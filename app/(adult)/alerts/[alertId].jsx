@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AlertMetadata } from '@/components/alerts/AlertMetadata';
 import { AppButton } from '@/components/common/AppButton';
@@ -12,7 +12,7 @@ import { ScreenContainer } from '@/components/common/ScreenContainer';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { GuideIllustration } from '@/components/illustrations/GuideIllustration';
 import { useAlertDetail } from '@/features/alerts/useAlertDetail';
-import { goBack, openHelp } from '@/utils/navigation';
+import { goBack, openGuide, openHelp } from '@/utils/navigation';
 
 export default function AlertDetailScreen() {
   const { t } = useTranslation('alerts', { keyPrefix: 'detail' });
@@ -44,7 +44,7 @@ export default function AlertDetailScreen() {
             leading={<GuideIllustration guideId={guide.id} size={64} />}
             title={guide.title}
             subtitle={t('readGuide')}
-            onPress={() => router.navigate(`/guides/${guide.id}`)}
+            onPress={() => openGuide(guide.id)}
           />
         </ListGroup>
       )}
