@@ -2,16 +2,19 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing, typography } from '@/theme';
 
 // Reserved so that the controls below do not move when the caption changes.
 const RESERVED_LINE_COUNT = 3;
 
 export function CaptionCard({ text, tone }) {
-  const textHeight = typography.bodyLarge.lineHeight * RESERVED_LINE_COUNT * useFontScale();
+  // At large text, a smaller base size keeps more of the caption on screen with the picture.
+  const variant = useIsLargeText() ? 'caption' : 'bodyLarge';
+  const textHeight = typography[variant].lineHeight * RESERVED_LINE_COUNT * useFontScale();
   return (
     <Card tone={tone} style={[styles.card, { minHeight: textHeight + spacing.large }]}>
-      <AppText variant="bodyLarge" align="center">
+      <AppText variant={variant} align="center">
         {text}
       </AppText>
     </Card>
@@ -19,5 +22,5 @@ export function CaptionCard({ text, tone }) {
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'center', paddingVertical: spacing.small },
+  card: { justifyContent: 'center', padding: spacing.small },
 });

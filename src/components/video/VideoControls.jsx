@@ -41,6 +41,7 @@ export function VideoControls({ isPlaying, narration, tone, onRestart, onToggleP
             onPress={narration.toggleNarration}
           />
         )}
+        {!narration.isAvailable && <View style={styles.spacer} />}
       </View>
       {hasSilentModeHint && (
         <AppText variant="caption" color="textSecondary" align="center">
@@ -53,5 +54,6 @@ export function VideoControls({ isPlaying, narration, tone, onRestart, onToggleP
 
 const styles = StyleSheet.create({
   buttons: { gap: spacing.small },
+  spacer: { flex: 1 },
   row: { flexDirection: 'row' },
 });
