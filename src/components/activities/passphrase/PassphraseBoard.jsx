@@ -6,13 +6,12 @@ import { MediaRow } from '@/components/common/MediaRow';
 import { GameStage } from '../GameStage';
 import { StrengthLock } from '../StrengthLock';
 import { TileGrid } from './TileGrid';
+import { WordSlot } from './WordSlot';
 import { WordTile } from './WordTile';
 
-const TILE_TRAVEL_DISTANCE = 64;
-
-/** The lock and its `slots`, above the unused `tiles`. */
+/** The lock and its `slots`, the tray of tiles, and the instructions that hold the clues. */
 export function PassphraseBoard({
-  tiles,
+  game,
   slots,
   strength,
   strengthLabel,
@@ -21,39 +20,33 @@ export function PassphraseBoard({
   onRemove,
 }) {
   const { t } = useTranslation('activities');
-
-  function renderSlotTile(tile) {
-    const isWeak = Boolean(tile.weakness);
-    return (
-      <WordTile
-        tile={tile}
-        isWeak={isWeak}
-        aria-label={t(isWeak ? 'passphrase.removeWeakTile' : 'passphrase.removeTile', {
-          word: tile.word,
-        })}
-        onPress={() => onRemove(tile)}
-      />
-    );
-  }
-
   return (
     <>
       <GameStage>
         <View style={styles.status}>
           <MediaRow leading={<StrengthLock progress={strength} shakeKey={shakeKey} />}>
-            <Heading>{strengthLabel}</Heading>
+            <Heading focusKey={game.id}>{strengthLabel}</Heading>
             <AppText color="textSecondary">{t('passphrase.strongCount', strength)}</AppText>
           </MediaRow>
         </View>
-        <TileGrid tiles={slots} entryOffsetY={TILE_TRAVEL_DISTANCE} renderTile={renderSlotTile} />
+        <TileGrid>
+          {slots.map((tile, slotIndex) => (
+            <WordSlot key={slotIndex} tile={tile} onRemove={onRemove} />
+          ))}
+        </TileGrid>
       </GameStage>
-      {!strength.isComplete && (
-        <TileGrid
-          tiles={tiles.map((tile) => (slots.includes(tile) ? null : tile))}
-          entryOffsetY={-TILE_TRAVEL_DISTANCE}
-          renderTile={(tile) => <WordTile tile={tile} onPress={() => onAdd(tile)} />}
-        />
-      )}
+      {/* A used tile stays mounted, so that it keeps its position and screen-reader focus. */}
+      <TileGrid>
+        {game.tiles.map((tile) => (
+          <WordTile
+            key={tile.word}
+            tile={tile}
+            disabled={strength.isComplete || slots.includes(tile)}
+            onPress={() => onAdd(tile)}
+          />
+        ))}
+      </TileGrid>
+      {!strength.isComplete && <AppText color="textSecondary">{game.instructions}</AppText>}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -7,17 +7,23 @@ import { palette } from '@/components/illustrations/palette';
 import { colors, radii, spacing } from '@/theme';
 
 /** `isWeak` marks the tile with a warning in place of its illustration. */
-export function WordTile({ tile, isWeak = false, ...pressableProps }) {
+export function WordTile({ tile, isWeak = false, disabled, ...pressableProps }) {
   return (
-    <AppPressable style={[styles.tile, isWeak && styles.weakTile]} {...pressableProps}>
-      {tile.illustration ? (
-        <ObjectIllustration name={isWeak ? 'warning' : tile.illustration} size={44} />
-      ) : (
-        isWeak && <Icon name="alert-triangle" size={16} color="warning" />
-      )}
-      <AppText variant="bodyBold" align="center">
-        {tile.word}
-      </AppText>
+    <AppPressable
+      disabled={disabled}
+      style={[styles.tile, isWeak && styles.weakTile, disabled && styles.disabledTile]}
+      {...pressableProps}
+    >
+      <View style={[styles.content, disabled && styles.disabledContent]}>
+        {tile.illustration ? (
+          <ObjectIllustration name={isWeak ? 'warning' : tile.illustration} size={44} />
+        ) : (
+          isWeak && <Icon name="alert-triangle" size={14} color="warning" />
+        )}
+        <AppText variant="bodyBold" align="center">
+          {tile.word}
+        </AppText>
+      </View>
     </AppPressable>
   );
 }
@@ -25,9 +31,8 @@ export function WordTile({ tile, isWeak = false, ...pressableProps }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.tiny,
+    paddingHorizontal: spacing.tiny,
     borderRadius: radii.tile,
     borderWidth: 1,
     borderBottomWidth: 4,
@@ -35,4 +40,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.slateDark,
   },
   weakTile: { borderColor: colors.warning },
+  disabledTile: { borderColor: colors.border, backgroundColor: colors.background },
+  content: { alignItems: 'center' },
+  disabledContent: { opacity: 0.25 },
 });

@@ -12,10 +12,11 @@ import { SwipeLabel } from './SwipeLabel';
 import { useCardSwipe } from './useCardSwipe';
 
 const TILT_DEGREES_PER_POINT = 0.06;
+const ILLUSTRATION_HEIGHT_RATIO = 0.15;
 
 /** `position` is sorted (flying off), top or waiting. `restAngle` is in degrees. */
 export function SortCard({ card, categories, position, restAngle, shakeKey, onSort }) {
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const isTop = position === 'top';
   const exitDirection =
     SORT_SIDES[categories.findIndex(({ id }) => id === card.categoryId)].direction;
@@ -25,7 +26,6 @@ export function SortCard({ card, categories, position, restAngle, shakeKey, onSo
   }
 
   const { gesture, dragX } = useCardSwipe({
-    cardId: card.id,
     isEnabled: isTop,
     exitDirection,
     onSwipe: handleSwipe,
@@ -52,7 +52,10 @@ export function SortCard({ card, categories, position, restAngle, shakeKey, onSo
         <GameStage style={styles.face}>
           {position !== 'waiting' && (
             <>
-              <ObjectIllustration name={card.illustration} size={128} />
+              <ObjectIllustration
+                name={card.illustration}
+                size={windowHeight * ILLUSTRATION_HEIGHT_RATIO}
+              />
               <ActivityText isBold variant="bodyLarge" align="center">
                 {card.text}
               </ActivityText>

@@ -11,10 +11,9 @@ const PROJECTION_SECONDS = 0.1;
  * Returns a horizontal pan `gesture` and its shared `dragX`. `onSwipe` receives -1 (left) or
  * 1 (right). `dragX` springs back to 0 unless the swipe was in `exitDirection`.
  */
-export function useCardSwipe({ cardId, isEnabled, exitDirection, onSwipe }) {
+export function useCardSwipe({ isEnabled, exitDirection, onSwipe }) {
   const dragX = useSharedValue(0);
   const gesture = Gesture.Pan()
-    .withTestId(`sort-card-${cardId}`)
     .enabled(isEnabled)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => dragX.set(translationX))

@@ -6,8 +6,8 @@ import { usePlayer } from '../usePlayer';
 import { usePassphraseGame } from './usePassphraseGame';
 
 export function PassphraseGame(playerProps) {
-  const { activity: game, ageGroup, onComplete } = playerProps;
-  const passphrase = usePassphraseGame(game, ageGroup);
+  const { activity: game, onComplete } = playerProps;
+  const passphrase = usePassphraseGame(game);
   const headerProps = usePlayer(playerProps, passphrase);
 
   return (
@@ -17,7 +17,7 @@ export function PassphraseGame(playerProps) {
       footer={passphrase.progress.isComplete && <FinishButton onPress={onComplete} />}
     >
       <PassphraseBoard
-        tiles={game.tiles}
+        game={game}
         slots={passphrase.slots}
         strength={passphrase.progress}
         strengthLabel={passphrase.strengthLabel}

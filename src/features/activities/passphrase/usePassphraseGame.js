@@ -8,13 +8,12 @@ function getStrengthLabel({ current, isComplete }) {
   return t(`activities:passphrase.strength.${current > 0 ? 'partial' : 'empty'}`);
 }
 
-function createPrompt(game, ageGroup) {
+function createPrompt(game) {
   return {
     icon: 'key',
     tone: 'accent',
     title: t('activities:passphrase.promptTitle', { wordCount: game.wordCount }),
-    // From 11 the tiles have no pictures, and the instructions hold the clues.
-    text: ageGroup.hasMascot ? t('activities:passphrase.promptText') : game.instructions,
+    text: t('activities:passphrase.promptText'),
   };
 }
 
@@ -36,14 +35,14 @@ function createResult(strength, weakTile) {
   };
 }
 
-export function usePassphraseGame(game, ageGroup) {
+export function usePassphraseGame(game) {
   const [slots, setSlots] = useState(() => createEmptySlots(game));
   const [lastAddedTile, setLastAddedTile] = useState(null);
   const strength = calculateStrength(slots);
   const strengthLabel = getStrengthLabel(strength);
   const weakTile = [lastAddedTile, ...slots].find((tile) => tile?.weakness);
   const result = createResult(strength, weakTile);
-  const prompt = createPrompt(game, ageGroup);
+  const prompt = createPrompt(game);
 
   function selectTile(tile) {
     playResultHaptic(!tile.weakness);

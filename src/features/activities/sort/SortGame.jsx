@@ -8,8 +8,8 @@ import { usePlayer } from '../usePlayer';
 import { useSortGame } from './useSortGame';
 
 export function SortGame(playerProps) {
-  const { activity: game, onComplete } = playerProps;
-  const sort = useSortGame(game);
+  const { activity: game, ageGroup, onComplete } = playerProps;
+  const sort = useSortGame(game, ageGroup);
   const headerProps = usePlayer(playerProps, sort);
 
   const footer = sort.isComplete ? (

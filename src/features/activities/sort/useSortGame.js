@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { playResultHaptic } from '@/utils/haptics';
 import { getSortedCards, getUnsortedCards, INITIAL_SORT_STATE, sortTopCard } from './sort.rules';
 
-function createFeedback(attempt) {
+function createFeedback(attempt, ageGroup) {
   if (!attempt) {
     return {
       icon: 'move',
@@ -12,18 +12,21 @@ function createFeedback(attempt) {
       text: t('activities:sort.promptText'),
     };
   }
-  const text = attempt.card.explanation;
-  return attempt.isCorrect
-    ? { icon: 'check', tone: 'success', title: t('activities:sort.correct'), text }
-    : { icon: 'repeat', tone: 'info', title: t('activities:sort.incorrect'), text };
+  const { card, isCorrect } = attempt;
+  const text = card.explanation;
+  if (!isCorrect)
+    return { icon: 'repeat', tone: 'info', title: t('activities:sort.incorrect'), text };
+  // The next card is already on screen, so the feedback identifies the card that it is about.
+  const subject = ageGroup.hasMascot ? { illustration: card.illustration } : { quote: card.text };
+  return { icon: 'check', tone: 'success', title: t('activities:sort.correct'), text, ...subject };
 }
 
-export function useSortGame(game) {
+export function useSortGame(game, ageGroup) {
   const [state, setState] = useState(INITIAL_SORT_STATE);
   const { sortedCount, lastAttempt } = state;
   const [topCard] = getUnsortedCards(game, state);
   const [left, right] = game.categories.map((category) => category.label);
-  const feedback = createFeedback(lastAttempt);
+  const feedback = createFeedback(lastAttempt, ageGroup);
   const announcement = [feedback.title, feedback.text, topCard?.text];
 
   function selectCategory(categoryId) {
