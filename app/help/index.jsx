@@ -12,6 +12,7 @@ import { SituationCard } from '@/components/help/SituationCard';
 import { RegionRow } from '@/components/settings/RegionRow';
 import { useHelpNow } from '@/features/help/useHelpNow';
 import { OTHER_REGION_CODE } from '@/features/settings/settings.rules';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 function openFlow({ situation }) {
   router.navigate(`/help/${situation}`);
@@ -23,13 +24,14 @@ function openRegionPicker() {
 
 export default function HelpNowScreen() {
   const { t } = useTranslation('help');
+  const isLargeText = useIsLargeText();
   const { mainFlows, secondaryFlows, region, readAloud, openContact, closeHelp } = useHelpNow();
 
   return (
     <ScreenContainer
       header={<ScreenHeader title={t('common:getHelp')} onBack={closeHelp} readAloud={readAloud} />}
     >
-      <Heading variant="title">{t('now.title')}</Heading>
+      <Heading variant={isLargeText ? 'heading' : 'title'}>{t('now.title')}</Heading>
       <AppText color="textSecondary">{t('now.text')}</AppText>
       {mainFlows.map((flow) => (
         <SituationCard key={flow.situation} flow={flow} onPress={() => openFlow(flow)} />
