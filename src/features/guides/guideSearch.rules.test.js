@@ -16,8 +16,8 @@ test.each([
   expect(searchGuideIds(query)).toEqual([expectedId]);
 });
 
-test('a term matches only from the start of a word', () => {
-  expect(searchGuideIds('ai')).toEqual(['family-emergency']);
+test('a term matches from the start of a word: "renting", not "grandparent"', () => {
+  expect(searchGuideIds('rent')).toEqual(['selling-renting']);
 });
 
 test('a word that is only in a chapter is found', () => {
