@@ -30,7 +30,7 @@ export function CurrentFixCard({ fix, onPress }) {
       </MediaRow>
       <WrapRow justify="space-between">
         <Badge label={formatFixTime(fix)} icon="clock" />
-        <AppText variant="bodyBold" color="primary">
+        <AppText variant="captionBold" color="primary">
           {isActive ? t('home.continue') : t('home.open')}
         </AppText>
       </WrapRow>
