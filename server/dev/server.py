@@ -1,5 +1,6 @@
 """Runs the API and the console in one process."""
 
+import secrets
 import signal
 import socket
 import sys
@@ -9,9 +10,14 @@ from datetime import UTC, datetime
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.trustedhost import TrustedHostMiddleware
+from pydantic import HttpUrl, SecretStr
 
 from dev.database import DatabaseSetupError, create_database
 from dev.sample_data import load_sample_data
+from dev.sign_in import EDITOR_EMAIL, StandInIdentityProvider
+from porchlight.admin.console import create_console
+from porchlight.admin.settings import LOOPBACK_HOSTS, ConsoleSettings
 from porchlight.api import create_api
 from porchlight.database import begin_session, open_batch_engine
 from porchlight.migrations import apply_migrations
@@ -31,13 +37,27 @@ def run_development_server() -> None:
     settings = DevelopmentSettings()
     # A phone reaches the API over the LAN.
     api_socket = bind_socket("0.0.0.0", settings.api_port, "API_PORT")
+    # Anyone who can reach the console can sign in, so it listens on loopback only.
+    console_socket = bind_socket("127.0.0.1", settings.console_port, "CONSOLE_PORT")
     prepare_database(settings)
 
     api = create_api(settings)
     api.add_middleware(CORSMiddleware, allow_origins=["*"], allow_headers=["*"])
 
-    print(f"API:     http://127.0.0.1:{settings.api_port}/alerts?region=GB", flush=True)
-    serve_until_signal({api_socket: api})
+    print(f"API:     http://127.0.0.1:{settings.api_port}/alerts?region=GB")
+    print(f"Console: http://127.0.0.1:{settings.console_port}", flush=True)
+    serve_until_signal({api_socket: api, console_socket: create_development_console(settings)})
+
+
+def create_development_console(settings: DevelopmentSettings) -> FastAPI:
+    console_settings = ConsoleSettings(
+        console_url=HttpUrl(f"http://127.0.0.1:{settings.console_port}"),
+        session_secret=SecretStr(secrets.token_urlsafe()),
+        editor_emails=(EDITOR_EMAIL,),
+    )
+    console = create_console(console_settings, StandInIdentityProvider())
+    console.add_middleware(TrustedHostMiddleware, allowed_hosts=LOOPBACK_HOSTS)
+    return console
 
 
 def bind_socket(host: str, port: int, variable_name: str) -> socket.socket:

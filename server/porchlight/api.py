@@ -1,13 +1,14 @@
 """The public, read-only API that phones call."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-
 from fastapi import FastAPI
 
 from porchlight.alerts.router import create_alerts_router
 from porchlight.assets.router import create_assets_router
-from porchlight.database import REQUEST_TIMEOUT_SECONDS, create_database_engine
+from porchlight.database import (
+    REQUEST_TIMEOUT_SECONDS,
+    create_database_engine,
+    create_engine_lifespan,
+)
 from porchlight.guides.router import create_guides_router
 from porchlight.health import create_health_router
 from porchlight.settings import Settings
@@ -17,17 +18,11 @@ def create_api(settings: Settings | None = None) -> FastAPI:
     """Build the application. `settings` defaults to the environment."""
     settings = settings or Settings()
     engine = create_database_engine(settings.database_url, REQUEST_TIMEOUT_SECONDS)
-
-    @asynccontextmanager
-    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
-        engine.dispose()
-
     app = FastAPI(
         title="Porchlight API",
         summary="Scam alerts, guide updates and media. Requests carry no user data but a region.",
         version="1.0.0",
-        lifespan=lifespan,
+        lifespan=create_engine_lifespan(engine),
         # The interactive pages load scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,

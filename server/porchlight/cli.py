@@ -18,6 +18,7 @@ from pydantic import TypeAdapter, ValidationError
 from pydantic_core import to_json
 from sqlalchemy.exc import DBAPIError
 
+from porchlight.admin.settings import OidcSettings
 from porchlight.alerts.importer import import_alerts, read_alerts_file
 from porchlight.database import begin_session, open_batch_engine
 from porchlight.feeds.settings import BuildSettings, WorkerSettings
@@ -64,6 +65,17 @@ def serve_api(
         # Uvicorn logs the client address of a WebSocket handshake even without an access log.
         ws="none",
     )
+
+
+@app.command("console")
+def serve_console(host: str = "127.0.0.1", port: int = 8001) -> None:
+    """Serve the editors' console."""
+    from porchlight.admin.console import create_console
+    from porchlight.admin.identity import OidcProvider
+
+    settings = OidcSettings()
+    console = create_console(settings, OidcProvider(settings))
+    uvicorn.run(console, host=host, port=port, access_log=False, ws="none")
 
 
 @app.command("worker")

@@ -1,7 +1,7 @@
 """Engines, the declarative base and column types."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import AbstractAsyncContextManager, asynccontextmanager, contextmanager
 from datetime import UTC, datetime
 
 from pydantic import MySQLDsn
@@ -78,3 +78,14 @@ def begin_session(engine: Engine) -> Iterator[Session]:
     """Yield a session in a transaction that commits unless the block raises."""
     with Session(engine, expire_on_commit=False) as session, session.begin():
         yield session
+
+
+def create_engine_lifespan(engine: Engine) -> Callable[[object], AbstractAsyncContextManager[None]]:
+    """Return an ASGI lifespan handler that closes the engine's connections at shutdown."""
+
+    @asynccontextmanager
+    async def lifespan(_app: object) -> AsyncIterator[None]:
+        yield
+        engine.dispose()
+
+    return lifespan

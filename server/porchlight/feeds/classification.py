@@ -68,11 +68,11 @@ RULES = [
 
 
 def classify_item(title: str, summary: str, *, has_date: bool) -> Category:
+    if not summary:
+        return Category.NO_SUMMARY
     category = _apply_rules(title, f"{title}\n{summary}")
     if category == Category.SCAM_WARNING and not has_date:
         return Category.NO_DATE
-    if category in {Category.SCAM_WARNING, Category.UNCLEAR} and not summary:
-        return Category.NO_SUMMARY
     return category
 
 

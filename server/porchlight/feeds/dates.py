@@ -24,8 +24,9 @@ DATE_TIME_SEPARATOR = re.compile(r"\s[|\N{EN DASH}-]\s")
 OFFSET_PREFIX = re.compile(r"(?:GMT|UTC)(?=[+-]\d)")
 STARTS_WITH_YEAR = re.compile(r"\d{4}")
 
-FIRST_DEFAULT = datetime.fromisoformat("2000-01-01")
-SECOND_DEFAULT = datetime.fromisoformat("2001-03-02")
+# A date with no time is read as noon, which is the same day in every zone of its country.
+FIRST_DEFAULT = datetime.fromisoformat("2000-01-01T12:00")
+SECOND_DEFAULT = datetime.fromisoformat("2001-03-02T12:00")
 
 
 def parse_feed_date(text: str, source_time_zone: tzinfo) -> datetime | None:

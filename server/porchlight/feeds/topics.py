@@ -43,7 +43,7 @@ TOPIC_TERMS = {
     ),
     Topic(ScamType.INVESTMENT, "investment"): compile_terms(
         r"""invest(ment|or|ing)?, crypto(currency|currencies)?, bitcoin, trading(?! standards),
-        forex, ponzi, pension, bonds, (fund|asset|wealth) management"""
+        forex, ponzi, pension, bonds, (fund|asset|wealth) management, clone(?! (web)?site)"""
     ),
     Topic(ScamType.SHOPPING, "selling-renting"): compile_terms(
         "rent(al|er|ing)?, landlord, tenant, accommodation, selling online, overpayment"
@@ -59,12 +59,12 @@ TOPIC_TERMS = {
     ),
     Topic(ScamType.IMPERSONATION, "impersonation"): compile_terms(
         r"""impersonat\w+, impost[eo]r, pos(e|ing) as, (pretend|claim|purport)(s|ing)? to be,
-        clone, spoof\w*, arrest, warrant, courier fraud, safe account, card collection,
+        spoof\w*, arrest, warrant, courier fraud, safe account, card collection,
         (tax|bank|police|government) (scam|official|officer), benefits"""
     ),
     Topic(ScamType.PHISHING, "phishing"): compile_terms(
-        """(ph|sm|v)ishing, text, SMS, email, link, parcel, delivery, toll, password, log-?in,
-        (verification|one-time|security) code, account takeover"""
+        """(ph|sm|v)ishing, text, SMS, email(?! address), link, parcel, delivery, toll, password,
+        log-?in, (verification|one-time|security) code, account takeover"""
     ),
 }
 

@@ -22,7 +22,7 @@ SCAM = compile_terms(
 
 # Also common in policy and enforcement news, so these count only beside a warning.
 POSSIBLE_SCAM = compile_terms(
-    r"""fraud, fraudulent, fake, phon(e)?y, deceptive, identity theft, extortion,
+    r"""fraud, fraudulent, fake, phon(e)?y, deceptive, dishonest, identity theft, extortion,
     unauthori[sz]ed firm"""
 )
 

@@ -19,7 +19,7 @@ BYTES_PER_UTF16_UNIT = 2
 
 
 def read_guide_directory(directory: Path, asset_directory: Path) -> dict[Path, Guide]:
-    """Return the guide in each `<id>.json`, or raise one InputError that covers every file."""
+    """Return the guide in each JSON file, or raise one InputError that covers every file."""
     # Hidden files are editors' lock files and macOS metadata.
     paths = sorted(directory.glob("[!.]*.json"))
     if not paths:
@@ -31,6 +31,7 @@ def read_guide_directory(directory: Path, asset_directory: Path) -> dict[Path, G
             guides[path] = _read_guide_file(path, asset_directory)
         except InputError as error:
             messages.append(str(error))
+    messages.extend(_find_duplicate_guides(guides))
     if messages:
         raise InputError(*messages)
     return guides
@@ -43,13 +44,17 @@ def _read_guide_file(path: Path, asset_directory: Path) -> Guide:
         guide = Guide.model_validate(document, strict=True, by_name=False)
     except ValidationError as error:
         raise convert_validation_error(path, error) from error
-    messages = list(_find_guide_errors(guide, asset_directory))
-    # This also makes ids unique within the directory.
-    if guide.id != path.stem:
-        messages.append(f"id: {guide.id!r} must equal the file name, {path.stem!r}")
-    if messages:
+    if messages := list(_find_guide_errors(guide, asset_directory)):
         raise InputError(*(f"{path}: {message}" for message in messages))
     return guide
+
+
+def _find_duplicate_guides(guides: dict[Path, Guide]) -> Iterator[str]:
+    first_paths: dict[str, Path] = {}
+    for path, guide in guides.items():
+        first_path = first_paths.setdefault(guide.id, path)
+        if first_path != path:
+            yield f"{path}: id: {guide.id!r} is already used by {first_path.name}"
 
 
 def _find_guide_errors(guide: Guide, asset_directory: Path) -> Iterator[str]:

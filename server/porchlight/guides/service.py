@@ -43,3 +43,17 @@ def publish_guides(session: Session, guides: Mapping[Path, Guide]) -> list[str]:
     for guide in changed_guides.values():
         session.merge(GuideRecord(id=guide.id, document=guide.model_dump(mode="json")))
     return [guide.id for guide in changed_guides.values()]
+
+
+def find_guide_titles_by_asset(session: Session) -> dict[str, str]:
+    """Map each picture that a published guide uses to the title of one such guide."""
+    return {
+        chapter.image.asset_name: guide.title
+        for guide in load_manifest(session).guides
+        for chapter in guide.chapters
+        if chapter.image
+    }
+
+
+def load_guide_titles(session: Session) -> dict[str, str]:
+    return {guide.id: guide.title for guide in load_manifest(session).guides}
