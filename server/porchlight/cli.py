@@ -146,22 +146,24 @@ def publish_guide_directory(directory: Path) -> None:
         typer.echo(f"  {guide_id}")
 
 
+def describe_settings_error(error: ValidationError) -> str:
+    lines = []
+    for detail in error.errors():
+        variable_name = str(detail["loc"][0]).upper() if detail["loc"] else "Settings"
+        lines.append(f"{variable_name}: {detail['msg']}")
+    return "\n".join([*lines, "Set these environment variables and run the command again."])
+
+
 @contextmanager
 def exit_on_operator_error() -> Iterator[None]:
     """Replace the traceback of an error that an operator can fix with a message."""
     try:
         yield
     except InputError as error:
-        sys.exit(f"{error}\nNothing was written.")
+        sys.exit(str(error))
     except ValidationError as error:
         # Errors in files are InputErrors by now, so this one comes from a settings class.
-        sys.exit(
-            "\n".join(
-                f"{str(detail['loc'][0]).upper() if detail['loc'] else 'Settings'}: {detail['msg']}"
-                for detail in error.errors()
-            )
-            + "\nSet these environment variables and run the command again."
-        )
+        sys.exit(describe_settings_error(error))
     except DBAPIError as error:
         sys.exit(
             f"Database error {error.orig}. Check that MySQL is running at DATABASE_URL "

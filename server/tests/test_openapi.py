@@ -7,26 +7,30 @@ import schemathesis
 from dev.processes import SERVER_DIRECTORY
 from tests.factories import build_alert, build_guide, store_alerts, store_guide
 
-lazy_schema = schemathesis.pytest.from_fixture("api_schema")
+COMMITTED_DOCUMENT = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())
 
 
-@pytest.fixture
-def api_schema(api, engine):
+@pytest.mark.parametrize("path", COMMITTED_DOCUMENT["paths"])
+def test_generated_requests_get_documented_responses(api, engine, path):
     store_alerts(engine, build_alert(regionCodes=["all"], sourceUrl="https://office.example/"))
     store_guide(engine, build_guide())
-    return schemathesis.openapi.from_asgi("/openapi.json", api.app)
+    operation = schemathesis.openapi.from_asgi("/openapi.json", api.app)[path]["GET"]
+    cases = operation.as_strategy()
+    if operation.query:
+        cases |= operation.as_strategy(generation_mode=schemathesis.GenerationMode.NEGATIVE)
 
+    @hypothesis.given(cases)
+    @hypothesis.settings(
+        derandomize=True, deadline=None, suppress_health_check=[hypothesis.HealthCheck.too_slow]
+    )
+    def check_response(case):
+        case.call_and_validate()
 
-@lazy_schema.parametrize()
-@hypothesis.settings(max_examples=50, derandomize=True, deadline=None)
-def test_generated_requests_get_documented_responses(case):
-    case.call_and_validate()
+    check_response()
 
 
 def test_committed_document_is_current(api):
-    committed_document = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())
-
-    assert api.get("/openapi.json").json() == committed_document
+    assert api.get("/openapi.json").json() == COMMITTED_DOCUMENT
 
 
 def test_public_api_is_read_only(api):

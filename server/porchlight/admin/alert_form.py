@@ -2,7 +2,7 @@
 
 from typing import Literal, Self
 
-from pydantic import BaseModel, ValidationError, field_validator
+from pydantic import BaseModel, ValidationError
 from pydantic.alias_generators import to_snake
 
 from porchlight.alerts.models import AlertRecord
@@ -36,11 +36,6 @@ class AlertForm(BaseModel):
     guide_id: str = ""
     source_name: str = ""
     source_url: str = ""
-
-    @field_validator("body")
-    @classmethod
-    def normalize_line_endings(cls, body: str) -> str:
-        return body.replace("\r\n", "\n")
 
     @classmethod
     def from_record(cls, record: AlertRecord) -> Self:

@@ -16,6 +16,7 @@ from pydantic import (
 from porchlight.alerts.scam_types import ScamType
 from porchlight.regions import parse_region_code
 from porchlight.schemas import ApiModel, Identifier
+from porchlight.text import normalize_line
 
 MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 2000
@@ -65,6 +66,18 @@ class AlertContent(ApiModel):
     guide_id: Identifier | None = None
     source_name: str | None = Field(default=None, max_length=MAX_SOURCE_NAME_LENGTH)
     source_url: WebUrl | None = None
+
+    @field_validator("title", mode="before")
+    @classmethod
+    def normalize_title(cls, value: object) -> object:
+        return normalize_line(value) if isinstance(value, str) else value
+
+    @field_validator("body", mode="before")
+    @classmethod
+    def normalize_body(cls, value: object) -> object:
+        if not isinstance(value, str):
+            return value
+        return "\n".join(normalize_line(line) for line in value.splitlines())
 
     @field_validator("scam_type", mode="before")
     @classmethod

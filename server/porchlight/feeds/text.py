@@ -1,10 +1,11 @@
 """Turns a feed's HTML into short plain text."""
 
 import re
-import unicodedata
 from collections.abc import Iterable
 
 from bs4 import BeautifulSoup
+
+from porchlight.text import normalize_line
 
 ELLIPSIS = "\N{HORIZONTAL ELLIPSIS}"
 PARAGRAPH_SEPARATOR = "\N{PARAGRAPH SEPARATOR}"
@@ -39,14 +40,6 @@ TRUNCATION_MARK = re.compile(rf" ?\[(?:{ELLIPSIS}|\.\.\.)\]$")
 SENTENCE_END = re.compile(r"(?<=\w\w[.!?]) (?=[A-Z])")
 
 
-def normalize_text(text: str) -> str:
-    """Collapse whitespace, and drop control and invisible formatting characters."""
-    visible_text = "".join(
-        character for character in text if character.isprintable() or character.isspace()
-    )
-    return unicodedata.normalize("NFC", " ".join(visible_text.split()))
-
-
 def extract_paragraphs(html: str) -> list[str]:
     # The wrapper stops Beautiful Soup from mistaking a short text for a URL or a file name.
     document = BeautifulSoup(f"<div>{html[:MAX_HTML_LENGTH]}</div>", "html.parser")
@@ -57,7 +50,7 @@ def extract_paragraphs(html: str) -> list[str]:
     for element in document.find_all(BLOCK_TAGS):
         element.insert(0, PARAGRAPH_SEPARATOR)
         element.append(PARAGRAPH_SEPARATOR)
-    paragraphs = map(normalize_text, document.get_text().split(PARAGRAPH_SEPARATOR))
+    paragraphs = map(normalize_line, document.get_text().split(PARAGRAPH_SEPARATOR))
     return [paragraph for paragraph in paragraphs if paragraph]
 
 

@@ -21,7 +21,7 @@ BYTES_PER_UTF16_UNIT = 2
 def read_guide_directory(directory: Path, asset_directory: Path) -> dict[Path, Guide]:
     """Return the guide in each JSON file, or raise one InputError that covers every file."""
     # Hidden files are editors' lock files and macOS metadata.
-    paths = sorted(directory.glob("[!.]*.json"))
+    paths = sorted(path for path in directory.glob("[!.]*") if path.suffix.lower() == ".json")
     if not paths:
         raise InputError(f"{directory}: expected a directory with at least one .json file")
     guides = {}

@@ -102,7 +102,7 @@ def test_invalid_form_keeps_what_was_typed(editor):
     page = parse_page(submit_alert(editor, title='Say "no" <now>', source_url="not a link"))
 
     assert page.select_one("#title")["value"] == 'Say "no" <now>'
-    assert page.select_one("#body").text == "They ask for a fee.\nDo not pay."
+    assert page.select_one("#body").text == VALID_FORM["body"]
     assert page.select_one("#scam_type [selected]")["value"] == "phishing"
     assert [checkbox["value"] for checkbox in page.select("[checked]")] == ["GB", "IE"]
     assert page.select_one("#source_url")["value"] == "not a link"

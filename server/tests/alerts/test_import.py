@@ -68,6 +68,9 @@ def test_file_larger_than_one_batch_is_imported_whole(import_document, engine):
         ("regionCodes", [" gb ", "ALL", "GB"], ["GB", "all"]),
         ("scamType", " Phishing", "phishing"),
         ("title", "  Parcel \N{PACKAGE} पार्सल ", "Parcel \N{PACKAGE} पार्सल"),
+        ("title", "Parcel\N{NO-BREAK SPACE}\ntexts\0", "Parcel texts"),
+        ("body", "Stop. \r\n\r\nRing back.", "Stop.\n\nRing back."),
+        ("body", "क्\N{ZERO WIDTH JOINER}ष", "क्\N{ZERO WIDTH JOINER}ष"),
         ("guideId", "", None),
     ],
 )

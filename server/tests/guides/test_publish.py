@@ -130,5 +130,13 @@ def test_two_files_cannot_share_an_id(run_command, tmp_path):
     assert "second.json: id: 'phishing' is already used by first.json" in output
 
 
+def test_file_saved_on_windows_is_read(run_command, tmp_path, api):
+    (tmp_path / "PHISHING.JSON").write_text(json.dumps(build_guide()), encoding="utf-8-sig")
+
+    run_command("guides", "publish", tmp_path)
+
+    assert get_guides(api) == [build_guide()]
+
+
 def test_directory_without_guides_is_refused(publish_documents):
     assert "at least one .json file" in publish_documents().output
