@@ -7,35 +7,40 @@ import { MessageForm } from '@/components/messageCheck/MessageForm';
 import { MessageResult } from '@/components/messageCheck/MessageResult';
 import { ResultActions } from '@/components/messageCheck/ResultActions';
 import { useMessageCheck } from '@/features/messageCheck/useMessageCheck';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { goBack } from '@/utils/navigation';
 
 export default function MessageCheckScreen() {
   const { t } = useTranslation('messageCheck');
   const { form, result, resultActions, leavePrompt, readAloud, checkMessage } = useMessageCheck();
+  // At large text a footer scrolls to the end of the page, so the buttons move into the content.
+  const isLargeText = useIsLargeText();
   const header = (
     <ScreenHeader title={t('title')} onBack={() => goBack('/')} readAloud={readAloud} />
   );
 
   if (result) {
+    const buttons = <ResultActions result={result} actions={resultActions} />;
     return (
-      <ScreenContainer
-        pageKey="result"
-        header={header}
-        footer={<ResultActions result={result} actions={resultActions} />}
-      >
-        <MessageResult result={result} actions={resultActions} />
+      <ScreenContainer pageKey="result" header={header} footer={!isLargeText && buttons}>
+        <MessageResult
+          result={result}
+          actions={resultActions}
+          inlineButtons={isLargeText && buttons}
+        />
       </ScreenContainer>
     );
   }
 
+  const submitButton = <AppButton label={t('form.submit')} icon="search" onPress={checkMessage} />;
   return (
     <ScreenContainer
       pageKey="form"
       keyboardDismissMode="on-drag"
       header={header}
-      footer={<AppButton label={t('form.submit')} icon="search" onPress={checkMessage} />}
+      footer={!isLargeText && submitButton}
     >
-      <MessageForm form={form} />
+      <MessageForm form={form} inlineButtons={isLargeText && submitButton} />
       {leavePrompt && (
         <ConfirmDialog
           icon="message-square"

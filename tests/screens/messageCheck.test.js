@@ -146,6 +146,13 @@ describe('the result, offline', () => {
     expect(screen.getByText('Scamwatch')).toBeOnTheScreen();
   });
 
+  test('does not suggest forwarding a threat', async () => {
+    await checkMessage(messages.blackmail);
+
+    expect(screen.getByRole('heading', { name: 'People who can help' })).toBeOnTheScreen();
+    expect(screen.queryByText(/7726/)).toBeNull();
+  });
+
   test('Listen reads the advice and not the message', async () => {
     const { speech } = await checkMessage(messages.familyScam);
 
@@ -173,11 +180,11 @@ describe('the result, offline', () => {
 
   test('writes nothing to storage', async () => {
     await openForm();
-    AsyncStorage.multiSet.mockClear();
+    AsyncStorage.setItem.mockClear();
 
     await typeText('Message', messages.familyScam);
     await pressControl('Check for warning signs');
 
-    expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
+    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
   });
 });

@@ -13,19 +13,10 @@ const NOTES = [
   { id: 'language', icon: 'globe', tone: 'info' },
 ];
 
-/** Draws the result of `useMessageForm`. */
-export function MessageForm({ form }) {
+/** Draws the result of `useMessageForm`. `inlineButtons` follow the field. */
+export function MessageForm({ form, inlineButtons }) {
   const { t } = useTranslation('messageCheck');
   const isLargeText = useIsLargeText();
-
-  // At large text the submit button scrolls with the page, and the field's error must stay beside it.
-  const notes = (
-    <ListGroup>
-      {NOTES.map(({ id, ...tile }) => (
-        <ListRow key={id} {...tile} title={t(`form.${id}.title`)} subtitle={t(`form.${id}.text`)} />
-      ))}
-    </ListGroup>
-  );
 
   return (
     <>
@@ -33,9 +24,18 @@ export function MessageForm({ form }) {
         <Heading focusKey="form">{t('form.title')}</Heading>
         <AppText color="textSecondary">{t('form.text')}</AppText>
       </MediaRow>
-      {isLargeText && notes}
       <MessageField form={form} />
-      {!isLargeText && notes}
+      {inlineButtons}
+      <ListGroup>
+        {NOTES.map(({ id, ...tile }) => (
+          <ListRow
+            key={id}
+            {...tile}
+            title={t(`form.${id}.title`)}
+            subtitle={t(`form.${id}.text`)}
+          />
+        ))}
+      </ListGroup>
     </>
   );
 }

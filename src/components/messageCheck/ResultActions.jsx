@@ -7,7 +7,7 @@ export function ResultActions({ result, actions }) {
   const { situation } = result.advice;
 
   // Someone who is being threatened needs support before a lesson.
-  if (situation === 'threat') {
+  if (result.isThreat) {
     return <AppButton label={t('common:getHelp')} icon="life-buoy" onPress={actions.openHelp} />;
   }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { openGuide } from '@/features/guides/guideNavigation';
 import { useGuide } from '@/features/guides/useGuide';
-import { selectMessageReportingContacts } from '@/features/help/helplines.rules';
+import { selectHelplines, selectMessageReportingContacts } from '@/features/help/helplines.rules';
 import { useContactActions } from '@/features/help/useContactActions';
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
 import { OTHER_REGION_CODE } from '@/features/settings/settings.rules';
@@ -18,7 +18,13 @@ function createAnalysis(text) {
   const { riskLevel, signs } = analyzeMessage(text);
   const domains = findLinkDomains(text);
   const advice = selectAdvice(signs, { hasLink: domains.length > 0 });
-  return { text, riskLevel, signs, domains, advice };
+  return { text, riskLevel, signs, domains, advice, isThreat: advice.situation === 'threat' };
+}
+
+function selectResultHelplines({ isThreat }, regionCode) {
+  // A threat may hold private pictures, which must not be forwarded to a reporting address.
+  if (isThreat) return selectHelplines({ regionCode, situation: 'threat' });
+  return selectMessageReportingContacts(regionCode);
 }
 
 function openHelpFlow(situation) {
@@ -58,7 +64,7 @@ export function useMessageCheck() {
     guide,
     region,
     isRegionSupported: region.regionCode !== OTHER_REGION_CODE,
-    reportingContacts: selectMessageReportingContacts(region.regionCode),
+    helplines: selectResultHelplines(analysis, region.regionCode),
   };
   const resultActions = {
     openContact,

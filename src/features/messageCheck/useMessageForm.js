@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getInputError, MAX_MESSAGE_LENGTH } from './messageCheck.rules';
 
-/** Holds the message in component state only, so that it is never stored and ends with the screen. */
+/** Holds the message in component state only, so that it is discarded with the screen. */
 export function useMessageForm() {
   const { t } = useTranslation('messageCheck');
   const [text, setText] = useState('');

@@ -2,19 +2,16 @@ import { LONG_GAP, SHORT_GAP } from '../text/matchPatterns';
 import { EMAIL, NUMBER, PHONE } from '../text/tokenizeText';
 import { LINK_MENTION } from './wordLists';
 
+const ACTION = 'validate, update, pay, check, apply, register, unlock, unblock, upgrade';
 const NEVER = "never, do not, don't, not to, must not, should not, do not ever, don't ever";
 
 /** Calls to act that are not warning signs themselves. */
 export const INSTRUCTIONS = [
   [`${LINK_MENTION}, ${PHONE}, ${EMAIL}`],
-  ['tap, reply, respond, scan, log in, sign in, confirm, verify, claim, attachment'],
-  [
-    'validate, update, pay, check, apply, register, unlock, unblock, upgrade',
-    SHORT_GAP,
-    'here, below, now, via',
-  ],
+  ['tap, reply, respond, scan, confirm, verify, claim, attachment'],
+  [ACTION, SHORT_GAP, 'here, below, now, via'],
   ['call, text, contact, message, whatsapp, ring, dm', 'me, us, now, our, this, back, immediately'],
-  ['please, kindly, must, need to', SHORT_GAP, 'call, contact, update, pay, follow, send'],
+  ['please, kindly, must, need to', SHORT_GAP, 'call, contact, update, pay, follow, send, log in'],
   ['call, contact', SHORT_GAP, 'number, support, helpline'],
   ['text, send, sms', SHORT_GAP, 'to', NUMBER],
   ['press, dial, call', NUMBER],

@@ -3,7 +3,8 @@ import { AMOUNT, NUMBER, PERCENTAGE } from '../text/tokenizeText';
 import { MODERATE } from './weights';
 import { LINK_MENTION, MONEY } from './wordLists';
 
-const EARN = 'earn, earning, make, salary, pay is, paid, income, commission';
+const RECOVER = 'recover, recovered, retrieve, traced, get back';
+const EARN = 'earn, earning, make, making, salary, pay is, paid, income, commission';
 const PER_PERIOD = 'daily, weekly, hourly, day, week, hour';
 const RETURNS = 'returns, profit, income, gains, payout';
 const PRIZE = `prize, reward, award, gift, voucher, bonus, jackpot, lottery, winnings, cash, draw,
@@ -17,7 +18,7 @@ export const OFFERS = [
     id: 'recoveryOffer',
     weight: MODERATE,
     patterns: [
-      ['recover, recovered, traced, get back', SHORT_GAP, 'lost, stolen, funds, money, crypto'],
+      [RECOVER, SHORT_GAP, 'lost, stolen, funds, money, crypto'],
       ['fund, asset, crypto', 'recovery'],
     ],
   },
@@ -37,7 +38,7 @@ export const OFFERS = [
   {
     id: 'easyIncome',
     weight: MODERATE,
-    context: `${EARN}, hiring, recruiter, recruitment, ${AMOUNT}`,
+    context: `${EARN}, pay, hiring, recruiter, recruitment, ${AMOUNT}`,
     patterns: [
       [EARN, LONG_GAP, AMOUNT, SHORT_GAP, PER_PERIOD],
       ['part time, remote, online, flexible', 'job, work, position, role'],

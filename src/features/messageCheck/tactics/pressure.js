@@ -44,7 +44,7 @@ export const PRESSURE = [
     id: 'linkInstruction',
     weight: WEAK,
     patterns: [
-      ['click, clicking, tap, follow, following, open, visit', SHORT_GAP, 'link, here, below'],
+      ['click, clicking, tap, follow, following, open, use, visit', SHORT_GAP, 'link, here, below'],
       ['click, please visit'],
     ],
   },

@@ -17,6 +17,7 @@ const UNLOCK = `verify, validate, confirm, update, unlock, unblock, reactivate, 
 const BANK_DETAILS = `bank details, banking details, bank account, bank information,
   payment details, banking information, account details, wire instructions, wiring instructions,
   direct deposit, payment instructions, remittance details`;
+const SAFE = 'safe, secure, protected, holding, temporary';
 const DIFFERENT = 'our new, the new, this new, a different, an alternative';
 const RELEASE = 'unlock, release, receive, withdraw, upgrade';
 const GIFT_CARD = 'gift card, giftcard, itunes card, steam card, google play card, prepaid card';
@@ -38,14 +39,14 @@ export const REQUESTS = [
       ['i, we', 'have', SHORT_GAP, 'your', MEDIA],
       [`everyone, ${AUDIENCE}`, SHORT_GAP, 'will see, will know, will find out, will receive'],
       ['intimate, compromising, explicit, nude', MEDIA],
-      ['i, we', SHORT_GAP, 'hacked, gained access to, infected', 'your'],
+      ['i, we', SHORT_GAP, 'hacked, gained access to, infected, spyware on, malware on', 'your'],
     ],
   },
   {
     id: 'safeAccount',
     weight: STRONG,
     patterns: [
-      ['move, moved, transfer, transferred', LONG_GAP, 'safe, secure, holding', 'account, wallet'],
+      ['move, moved, transfer, transferred', LONG_GAP, SAFE, 'account, wallet'],
       ['safe account, safety account'],
       ['withdraw, move', SHORT_GAP, `${MONEY}, savings`, LONG_GAP, 'protect, safe, investigation'],
       ['courier, officer', LONG_GAP, 'collect, pick up', SHORT_GAP, 'card, cash, gold'],
@@ -60,6 +61,7 @@ export const REQUESTS = [
       ['our, the, these', 'new, updated, revised', BANK_DETAILS],
       [`${PAY}, payment, remit`, LONG_GAP, DIFFERENT, SHORT_GAP, 'account'],
       ["we, we've", SHORT_GAP, 'changed, switched, moved, now', SHORT_GAP, 'banks, banking with'],
+      ['disregard, ignore, stop using', SHORT_GAP, `account, ${BANK_DETAILS}`],
       ['account', LONG_GAP, 'future', 'payments, invoices'],
     ],
   },
@@ -82,6 +84,7 @@ export const REQUESTS = [
       [DISCLOSE, SECRET],
       [DISCLOSE, 'me, us, back, the, that', SHORT_GAP, 'code'],
       ['code, otp', LONG_GAP, 'by mistake, by accident, tell me, send it, read it, back to me'],
+      ['my, the', 'code', SHORT_GAP, 'went, came, goes', 'to', 'you, your'],
       ['screenshot', SHORT_GAP, 'code, link'],
       ['confirm, verify', 'your', SHORT_GAP, 'pin, password, cvv, seed phrase, recovery phrase'],
     ],
@@ -127,7 +130,7 @@ export const REQUESTS = [
     weight: MODERATE,
     context: LINK_MENTION,
     patterns: [
-      ['log in, login, log on, log into, sign in, sign into, logging in'],
+      ['log in, login, log on, log into, sign in, sign into, logging in, re register, re enter'],
       ['verify, validate, authenticate, confirm, authorise, activate, reactivate, unlock, restore'],
       ['to, please, kindly', 'update, review, cancel, pay, secure, renew, resolve, apply'],
       ['update, pay, apply, register', 'now, here, today, via, through, securely'],
@@ -143,6 +146,7 @@ export const REQUESTS = [
       [`${PAY}, lend`, 'me', NUMBER],
       ['pay, cover, settle, send', SHORT_GAP, 'bill, rent, deposit'],
       ['pay, settle', SHORT_GAP, 'invoice'],
+      ['can, could', 'you', SHORT_GAP, 'pay, transfer'],
       ['requested', 'money, payment'],
       ['make, process, arrange, help with', SHORT_GAP, 'payment, transfer'],
     ],

@@ -26,8 +26,9 @@ const UNDELIVERED = `held, detained, on hold, suspended, stopped, failed, unsucc
   pending, undeliverable, not be delivered, can't be delivered, not delivered, sent back, waiting,
   awaiting`;
 const INVALID = 'incomplete, incorrect, invalid, wrong, missing';
-const UNPAID = 'unpaid, outstanding, overdue, unsettled, not paid, not been paid, past due';
-const CHARGE = 'fee, charge, toll, fine, penalty, duty, postage, tax';
+const UNPAID =
+  'unpaid, outstanding, overdue, unsettled, not paid, not been paid, past due, insufficient';
+const CHARGE = 'fee, charge, surcharge, toll, fine, penalty, duty, postage, tax';
 const ADVANCE_FEE_TYPE = `shipping, redelivery, customs, processing, release, clearance, handling,
   admin, activation, registration, withdrawal, import`;
 
@@ -43,7 +44,7 @@ export const THREATS = [
       ['my', SHORT_GAP, 'phone', SHORT_GAP, 'broke, broken, stolen, smashed, damaged'],
       ["new, old, friend's, mate's, borrowed", 'number'],
       ['using, on, from, borrowed', 'a, my', "friend's, mate's", 'phone'],
-      ['my number now'],
+      ['my number now, save this number, spare phone, spare sim'],
     ],
   },
   {
@@ -52,6 +53,7 @@ export const THREATS = [
     context: MONEY,
     patterns: [
       ['oil rig, deployed, deployment, peacekeeping, military leave'],
+      ['darling, my love, sweetheart', LONG_GAP, 'customs, hospital, frozen'],
       ['flight, ticket, visa', LONG_GAP, 'be with you, finally meet, finally be together'],
     ],
   },
@@ -98,7 +100,7 @@ export const THREATS = [
       [UNPAID, SHORT_GAP, `${CHARGE}, bill, debt, payment`],
       [`${CHARGE}, bill, payment`, SHORT_GAP, UNPAID],
       [ADVANCE_FEE_TYPE, 'fee, charge, duty, cost'],
-      ['pay, settle', SHORT_GAP, CHARGE],
+      ['pay, settle, cover', SHORT_GAP, CHARGE],
       [CHARGE, SHORT_GAP, 'required, due, must be paid'],
       ['parking, traffic, speeding, toll', 'fine, penalty, violation, notice'],
       ['payment, bill, billing', SHORT_GAP, 'failed, declined, unsuccessful'],
@@ -140,8 +142,8 @@ export const THREATS = [
     id: 'cancellationBait',
     weight: MODERATE,
     // Without this context, the pattern matches a bank's routine "Not you? Call us" alert.
-    context: `${LINK_MENTION}, renew, renewed, renewal, order, invoice, receipt, subscription,
-      membership`,
+    context: `${LINK_MENTION}, renew, renewed, renewal, order, ordered, invoice, receipt,
+      subscription, membership`,
     patterns: [
       [DENIAL],
       ['to cancel, to unsubscribe, for a refund', LONG_GAP, 'call, contact, phone, ring'],

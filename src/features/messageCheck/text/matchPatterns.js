@@ -51,8 +51,8 @@ function findEndIndex(steps, stepIndex, tokens, tokenIndex) {
 }
 
 /**
- * Returns every match as token indexes `{ startIndex, endIndex }`, end exclusive, ordered by pattern
- * and then by position. Gaps are bounded, so the time is linear in the number of tokens.
+ * Returns every match as token indexes `{ startIndex, endIndex }`, end exclusive, ordered by
+ * pattern and then by position. Gaps are bounded, so the time is linear in the number of tokens.
  */
 export function findMatches(compiledPatterns, tokens) {
   const matches = [];

@@ -51,8 +51,8 @@ const ABBREVIATIONS = new Map(
 );
 
 /**
- * Returns the form in which words are compared: without apostrophes, accents, homoglyphs, abbreviation,
- * American "-ize" or a final "s". The result need not be a real word.
+ * Returns the form in which words are compared: without apostrophes, accents, homoglyphs,
+ * abbreviation, American "-ize" or a final "s". The result need not be a real word.
  */
 export function getWordKey(word) {
   const latinWord = convertToAscii(word).replaceAll("'", '');
