@@ -20,9 +20,11 @@ function compileWordList(wordList) {
  * list: a string of comma-separated phrases, one of which must come next.
  */
 export function compilePatterns(patterns) {
-  return patterns.map((steps) =>
+  const stepLists = patterns.map((steps) =>
     steps.map((step) => (typeof step === 'string' ? compileWordList(step) : step)),
   );
+  const firstKeys = new Set(stepLists.flatMap(([step]) => [...step.phrasesByFirstKey.keys()]));
+  return { stepLists, firstKeys };
 }
 
 function getIndexesAfterStep(step, tokens, startIndex) {
@@ -54,14 +56,19 @@ function findEndIndex(steps, stepIndex, tokens, tokenIndex) {
  * Returns every match as token indexes `{ startIndex, endIndex }`, end exclusive, ordered by
  * pattern and then by position. Gaps are bounded, so the time is linear in the number of tokens.
  */
-export function findMatches(compiledPatterns, tokens) {
+export function findMatches({ stepLists, firstKeys }, tokens) {
+  const startIndexes = [];
+  tokens.forEach(({ key }, index) => {
+    if (firstKeys.has(key)) startIndexes.push(index);
+  });
+
   const matches = [];
-  for (const steps of compiledPatterns) {
-    tokens.forEach((token, startIndex) => {
-      if (!steps[0].phrasesByFirstKey.has(token.key)) return;
+  for (const steps of stepLists) {
+    for (const startIndex of startIndexes) {
+      if (!steps[0].phrasesByFirstKey.has(tokens[startIndex].key)) continue;
       const endIndex = findEndIndex(steps, 0, tokens, startIndex);
       if (endIndex !== null) matches.push({ startIndex, endIndex });
-    });
+    }
   }
   return matches;
 }
