@@ -3,5 +3,5 @@ import { joinLines } from './narration';
 
 /** Reads `lines` on request, and automatically for the group that cannot read yet. */
 export function useActivityReadAloud(ageGroup, lines) {
-  return useReadAloud(joinLines(lines), { isAutomatic: ageGroup.id === 'g1' });
+  return useReadAloud(joinLines(lines), { isAutomatic: ageGroup.isNarrated });
 }

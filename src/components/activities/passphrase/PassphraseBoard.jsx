@@ -5,7 +5,7 @@ import { Heading } from '@/components/common/Heading';
 import { MediaRow } from '@/components/common/MediaRow';
 import { GameStage } from '../GameStage';
 import { StrengthLock } from '../StrengthLock';
-import { TileGrid } from './TileGrid';
+import { WordGrid } from './WordGrid';
 import { WordSlot } from './WordSlot';
 import { WordTile } from './WordTile';
 
@@ -29,14 +29,14 @@ export function PassphraseBoard({
             <AppText color="textSecondary">{t('passphrase.strongCount', strength)}</AppText>
           </MediaRow>
         </View>
-        <TileGrid>
+        <WordGrid>
           {slots.map((tile, slotIndex) => (
             <WordSlot key={slotIndex} tile={tile} onRemove={onRemove} />
           ))}
-        </TileGrid>
+        </WordGrid>
       </GameStage>
       {/* A used tile stays mounted, so that it keeps its position and screen-reader focus. */}
-      <TileGrid>
+      <WordGrid>
         {game.tiles.map((tile) => (
           <WordTile
             key={tile.word}
@@ -45,7 +45,7 @@ export function PassphraseBoard({
             onPress={() => onAdd(tile)}
           />
         ))}
-      </TileGrid>
+      </WordGrid>
       {!strength.isComplete && <AppText color="textSecondary">{game.instructions}</AppText>}
     </>
   );

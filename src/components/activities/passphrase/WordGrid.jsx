@@ -8,7 +8,7 @@ const CELL_PADDING = spacing.tiny;
 const TWO_BY_TWO_CELL_COUNT = 4;
 
 /** Equal cells in centred rows. A cell widens only when its word needs the room. */
-export function TileGrid({ children }) {
+export function WordGrid({ children }) {
   const { hasMascot } = useAgeGroup();
   const cellSize = {
     minWidth: Children.count(children) === TWO_BY_TWO_CELL_COUNT ? '49.9%' : '33.3%',
