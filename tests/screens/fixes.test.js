@@ -173,8 +173,17 @@ describe('list', () => {
 
     await pressControl('Started', 'radio');
 
-    expect(screen.getByRole('button', { name: /minutes/ })).toHaveTextContent(
-      /Back up your photos/,
-    );
+    expect(screen.getByRole('button', { name: /^Back up your photos/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Back up your whole phone/ })).toBeNull();
   });
+});
+
+test('Home suggests the next fix once, and not again as a quick win', async () => {
+  await renderApp({
+    records: { fixes: { progress: [createFixProgress('photo-backup', 'done')] } },
+  });
+
+  expect(screen.getByRole('button', { name: /email its own password/ })).toHaveTextContent(
+    /Your next fix/,
+  );
 });

@@ -174,3 +174,20 @@ describe('history', () => {
     expect(screen.getAllByLabelText(/out of 100/)).toHaveLength(6);
   });
 });
+
+describe('Home cards', () => {
+  test('the score card shows the change and opens the latest result', async () => {
+    await renderApp({ records: { quickCheck: { results: createCheckResults(2) } } });
+
+    await pressControl(/up 12 on last time/);
+
+    expect(screen.getByText(/^Taken on 14 Dec/)).toBeOnTheScreen();
+  });
+
+  test('an unfinished check is offered beside an earlier score', async () => {
+    const quickCheck = { results: createCheckResults(1), draft: createDraft(6) };
+    await renderApp({ records: { quickCheck } });
+
+    expect(screen.getByRole('button', { name: /Question 7 of 20/ })).toBeOnTheScreen();
+  });
+});

@@ -1,7 +1,8 @@
 import { subWeeks } from 'date-fns/subWeeks';
 import questions from '@/content/checkQuestions.json';
 
-const LATEST_TAKEN_AT = '2026-12-14T09:30:00Z';
+// Local time, so that the displayed date is the same in every time zone.
+const LATEST_TAKEN_AT = new Date('2026-12-14T09:30').toISOString();
 const OVERALL_SCORES = [62, 50, 54, 41, 41, 28, 75];
 
 export function createCheckResult(overrides) {
