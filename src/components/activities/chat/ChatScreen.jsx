@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { MediaRow } from '@/components/common/MediaRow';
 import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, spacing } from '@/theme';
 import { ActivityText } from '../ActivityText';
 import { Avatar } from '../Avatar';
@@ -17,6 +18,7 @@ export function ChatScreen({ contact, turns, isTyping, children, ...screenProps 
   const threadOffsetRef = useRef(0);
   const turnOffsetsRef = useRef([]);
   const isMotionReduced = useReducedMotion();
+  const isLargeText = useIsLargeText();
 
   // Scrolling to the end would skip unread messages when a turn is taller than the screen.
   function scrollToLatestTurn() {
@@ -38,8 +40,16 @@ export function ChatScreen({ contact, turns, isTyping, children, ...screenProps 
   }
 
   return (
-    <ScreenContainer ref={scrollViewRef} onContentSizeChange={scrollToLatestTurn} {...screenProps}>
-      <Card onLayout={handleThreadLayout} style={styles.thread}>
+    <ScreenContainer
+      ref={scrollViewRef}
+      tabIndex={0}
+      onContentSizeChange={scrollToLatestTurn}
+      {...screenProps}
+    >
+      <Card
+        onLayout={handleThreadLayout}
+        style={[styles.thread, isLargeText && styles.fullWidthThread]}
+      >
         <View style={styles.contact}>
           <MediaRow leading={<Avatar size={44} />}>
             <ActivityText isBold role="heading" focusKey={contact.name}>
@@ -70,6 +80,7 @@ export function ChatScreen({ contact, turns, isTyping, children, ...screenProps 
 
 const styles = StyleSheet.create({
   thread: { gap: spacing.small, padding: spacing.gap, backgroundColor: colors.background },
+  fullWidthThread: { padding: 0, borderWidth: 0, borderRadius: 0 },
   contact: {
     marginBottom: spacing.tiny,
     paddingBottom: spacing.medium,

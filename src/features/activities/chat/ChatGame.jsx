@@ -22,22 +22,9 @@ export function ChatGame(playerProps) {
   const { choices, ending } = chat;
   const isSafe = ending?.outcome === 'safe';
 
-  const footer = ending && (
-    <ButtonRow>
-      <ActivityButton
-        variant={isSafe ? 'secondary' : 'primary'}
-        icon="rewind"
-        label={t('chat.rewind')}
-        onPress={chat.undoChoice}
-      />
-      <FinishButton variant={isSafe ? 'primary' : 'secondary'} onPress={onComplete} />
-    </ButtonRow>
-  );
-
   return (
     <ChatScreen
       header={<ActivityHeader {...headerProps} />}
-      footer={footer}
       contact={game.contact}
       turns={chat.turns}
       isTyping={chat.isTyping}
@@ -51,7 +38,19 @@ export function ChatGame(playerProps) {
         />
       )}
       {ending && (
-        <ActivityFeedback feedback={{ ...ending, ...OUTCOME_APPEARANCES[ending.outcome] }} />
+        <>
+          <ActivityFeedback feedback={{ ...ending, ...OUTCOME_APPEARANCES[ending.outcome] }} />
+          {/* In a fixed footer, these buttons would cover the ending on a short screen. */}
+          <ButtonRow>
+            <ActivityButton
+              variant={isSafe ? 'secondary' : 'primary'}
+              icon="rewind"
+              label={t('chat.rewind')}
+              onPress={chat.undoChoice}
+            />
+            <FinishButton variant={isSafe ? 'primary' : 'secondary'} onPress={onComplete} />
+          </ButtonRow>
+        </>
       )}
     </ChatScreen>
   );

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityFeedback } from '@/components/activities/ActivityFeedback';
 import { ActivityHeader } from '@/components/activities/ActivityHeader';
-import { ActivityText, getBodyVariant } from '@/components/activities/ActivityText';
+import { ActivityText } from '@/components/activities/ActivityText';
 import { SpotButtons } from '@/components/activities/spot/SpotButtons';
 import { SpringInView } from '@/components/activities/SpringInView';
+import { useBodyVariant } from '@/components/activities/useBodyVariant';
 import { Heading } from '@/components/common/Heading';
 import { ExerciseScreen } from '@/components/practice/ExerciseScreen';
 import { FoundCount } from '@/components/practice/FoundCount';
@@ -13,8 +14,9 @@ import { usePractice } from '@/features/practice/usePractice';
 import { usePlayer } from '../usePlayer';
 
 export function SpotGame(playerProps) {
-  const { activity: game, ageGroup, onComplete } = playerProps;
+  const { activity: game, onComplete } = playerProps;
   const { t } = useTranslation('activities');
+  const bodyVariant = useBodyVariant();
   const [itemIndex, setItemIndex] = useState(0);
   const item = game.items[itemIndex];
   const practice = usePractice(item);
@@ -57,7 +59,7 @@ export function SpotGame(playerProps) {
       <Heading focusKey={item.id}>{t('spot.promptTitle')}</Heading>
       <ActivityText color="textSecondary">{item.context}</ActivityText>
       <SpringInView>
-        <PracticeSample practice={practice} bodyVariant={getBodyVariant(ageGroup)} />
+        <PracticeSample practice={practice} bodyVariant={bodyVariant} />
       </SpringInView>
     </ExerciseScreen>
   );
