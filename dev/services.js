@@ -4,8 +4,8 @@ import { createAlertsSource } from '@/lib/api/alertsSource';
 import { createDeviceNetwork } from '@/lib/device/network';
 import { createDeviceServices } from '@/lib/device/services';
 import { deviceSpeech } from '@/lib/device/speech';
+import { createBrowserAccessibility } from './browserAccessibility';
 import { createBrowserFiles } from './browserFiles';
-import { createFakeAccessibility } from './fakes/accessibility';
 import { createFakeAlertsSource } from './fakes/alertsSource';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeSpeech } from './fakes/speech';
@@ -18,9 +18,9 @@ function getDevApiUrl() {
   return `http://${host}:${DEV_API_PORT}`;
 }
 
-function createBrowserServices(apiUrl, fontScale) {
+function createBrowserServices(apiUrl) {
   return {
-    accessibility: createFakeAccessibility(fontScale),
+    accessibility: createBrowserAccessibility(),
     alertsSource: createAlertsSource(apiUrl),
     files: createBrowserFiles(),
     network: createDeviceNetwork(),
@@ -29,15 +29,9 @@ function createBrowserServices(apiUrl, fontScale) {
 }
 
 /** The real services, except for what a browser lacks and for each fake that an option asks for. */
-export function createDevServices({
-  apiUrl = getDevApiUrl(),
-  alertsScenario,
-  fontScale,
-  isOnline,
-  voices,
-}) {
+export function createDevServices({ apiUrl = getDevApiUrl(), alertsScenario, isOnline, voices }) {
   const services =
-    Platform.OS === 'web' ? createBrowserServices(apiUrl, fontScale) : createDeviceServices(apiUrl);
+    Platform.OS === 'web' ? createBrowserServices(apiUrl) : createDeviceServices(apiUrl);
   if (alertsScenario) services.alertsSource = createFakeAlertsSource(alertsScenario);
   if (isOnline !== undefined) services.network = createFakeNetwork(isOnline);
   if (voices) services.speech = createFakeSpeech(voices);

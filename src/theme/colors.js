@@ -34,3 +34,6 @@ export const tones = {
   accent: createTone(colors.accent),
   danger: createTone(colors.danger),
 };
+
+/** Start and end colours of the children's hero cards. */
+export const gradients = { accent: ['#33266E', '#1F1846'], info: ['#17335C', '#121A2E'] };

@@ -1,3 +1,3 @@
-export { colors, tones } from './colors';
+export { colors, gradients, tones } from './colors';
 export { durationsMs, minHeights, radii, spacing } from './layout';
 export { fontFamilies, maxFontScales, typography } from './typography';

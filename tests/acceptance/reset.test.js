@@ -12,7 +12,7 @@ test('acceptance 12: a confirmed reset clears scores, fixes and profiles, and Ho
   await pressControl('Delete everything');
 
   expect(screen.getByRole('button', { name: /Take the quick check/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /United Kingdom.*Change/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /United Kingdom/ })).toHaveTextContent(/Change/);
   expect(screen.queryByText('Your current fix')).not.toBeOnTheScreen();
   for (const storeName of ['quickCheck', 'fixes', 'guideProgress', 'children']) {
     expect(await readStoredState(storeName)).toBeUndefined();

@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
+import { applyDisplay, displays } from './support/displays';
 import { openApp } from './support/openApp';
-import { displays, screenStates } from './support/screenStates';
+import { screenStates } from './support/screenStates';
 
 const MAX_EXTRA_HEIGHT = 2400;
 
@@ -12,20 +13,19 @@ function measureHiddenHeight() {
   return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
 }
 
-for (const { name: displayName, viewport, fontScale } of displays) {
-  test.describe(displayName, () => {
-    test.use({ viewport });
+for (const state of screenStates) {
+  test(state.name, async ({ page }) => {
+    await openApp(page, state);
+    await state.prepare?.(page);
 
-    for (const state of screenStates) {
-      test(state.name, async ({ page }) => {
-        await openApp(page, { ...state, fontScale });
-        await state.prepare?.(page);
-        await page.screenshot({ path: `screenshots/${displayName}/${state.name}.png` });
+    for (const [displayName, display] of Object.entries(displays)) {
+      await applyDisplay(page, display);
+      await page.screenshot({ path: `screenshots/${displayName}/${state.name}.png` });
 
-        const extraHeight = Math.min(await page.evaluate(measureHiddenHeight), MAX_EXTRA_HEIGHT);
-        await page.setViewportSize({ ...viewport, height: viewport.height + extraHeight });
-        await page.screenshot({ path: `screenshots/${displayName}-full/${state.name}.png` });
-      });
+      const { width, height } = display.viewport;
+      const extraHeight = Math.min(await page.evaluate(measureHiddenHeight), MAX_EXTRA_HEIGHT);
+      await page.setViewportSize({ width, height: height + extraHeight });
+      await page.screenshot({ path: `screenshots/${displayName}-full/${state.name}.png` });
     }
   });
 }

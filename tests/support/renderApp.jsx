@@ -3,6 +3,7 @@ import 'expo-router';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 import { STORAGE_KEY_PREFIX } from '@/lib/storage/storedValue';
 import { ServicesContext } from '@/providers/ServicesContext';
@@ -26,6 +27,7 @@ export async function launchApp({
   voices,
   fontScale,
   serviceOverrides,
+  onRender,
 } = {}) {
   const services = {
     accessibility: createFakeAccessibility(fontScale),
@@ -37,7 +39,13 @@ export async function launchApp({
   };
   renderRouter('./app', {
     initialUrl: path,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <Profiler id="app" onRender={onRender}>
+          {children}
+        </Profiler>
+      </ServicesContext>
+    ),
   });
   await advanceTime(); // Storage loads.
   await advanceTime(); // The first screen's requests complete.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { MediaRow } from '@/components/common/MediaRow';
 import { Mascot } from '@/components/illustrations/Mascot';
-import { spacing, tones } from '@/theme';
+import { gradients, spacing } from '@/theme';
 
 /** The top card of Kids Home. Flick stands beside its content for ages 6 to 10. */
 export function HeroPanel({ ageGroup, children }) {
@@ -11,7 +11,7 @@ export function HeroPanel({ ageGroup, children }) {
   return (
     <Card tone={tone}>
       <LinearGradient
-        colors={[tones[tone].border, 'transparent']}
+        colors={gradients[tone]}
         start={{ x: 0, y: 0 }}
         end={{ x: 0.8, y: 1 }}
         style={StyleSheet.absoluteFill}

@@ -17,12 +17,12 @@ export function TopicTile({ topic, ageGroup, onPress }) {
       aria-label={`${topic.title}, ${rewards}`}
       tone={hasMascot ? topic.tone : undefined}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, hasMascot && styles.centeredTile]}
     >
       <View style={hasMascot && [styles.halo, { backgroundColor: tones[topic.tone].fill }]}>
         <ObjectIllustration name={topic.illustration} size={hasMascot ? 76 : 48} />
       </View>
-      <AppText variant="subheading" style={styles.title}>
+      <AppText variant="subheading" align={hasMascot ? 'center' : 'auto'} style={styles.title}>
         {topic.title}
       </AppText>
       <RewardMarks {...counts} hasStars={hasMascot} />
@@ -32,6 +32,7 @@ export function TopicTile({ topic, ageGroup, onPress }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: spacing.small, padding: spacing.gap },
-  halo: { alignSelf: 'center', padding: spacing.small, borderRadius: radii.pill },
+  centeredTile: { alignItems: 'center' },
+  halo: { padding: spacing.small, borderRadius: radii.pill },
   title: { flexGrow: 1 },
 });

@@ -1,4 +1,16 @@
-import fastCheck from 'fast-check';
+import {
+  array,
+  assert,
+  asyncProperty,
+  constant,
+  constantFrom,
+  date,
+  integer,
+  record,
+  string,
+  subarray,
+  uuid,
+} from 'fast-check';
 import { exportedStores } from '@/features/storage/persistedStores';
 import { resetStorage } from '@/features/storage/resetStorage';
 import { createProfile } from '../../../tests/support/children';
@@ -8,8 +20,6 @@ import { createCheckResult } from '../../../tests/support/quickCheck';
 import { getNicknameError } from '../kids/children.rules';
 import { createExportFile, readExportFile, restoreRecords } from './backup';
 import { serializeExport } from './backup.rules';
-
-const { array, constant, constantFrom, date, integer, record, string, subarray, uuid } = fastCheck;
 
 const sampleRecords = createProgressRecords();
 const sampleText = serializeExport(sampleRecords, 0);
@@ -51,7 +61,7 @@ function getCurrentRecords() {
 }
 
 test('export, reset and restore return the same records', async () => {
-  const property = fastCheck.asyncProperty(arbitraryRecords, async (records) => {
+  const property = asyncProperty(arbitraryRecords, async (records) => {
     await restoreRecords(records);
     const { text } = createExportFile();
 
@@ -61,7 +71,7 @@ test('export, reset and restore return the same records', async () => {
     expect(getCurrentRecords()).toEqual(records);
   });
 
-  await fastCheck.assert(property, { seed: 1 });
+  await assert(property, { seed: 1 });
 });
 
 test('a file saved again with a byte order mark, indentation and CRLF reads the same', () => {
