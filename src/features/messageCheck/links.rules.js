@@ -29,6 +29,11 @@ const LINK_CHECKS = [
   { id: 'brandLink', weight: STRONG, isMatch: hasBorrowedBrand },
   { id: 'lookalikeLink', weight: STRONG, isMatch: hasLookalikeName },
   { id: 'shortenedLink', weight: MODERATE, isMatch: createDomainMatcher(domains.shorteners) },
+  {
+    id: 'unusualSuffixLink',
+    weight: MODERATE,
+    isMatch: createDomainMatcher(domains.abusedSuffixes),
+  },
   { id: 'chatAppInvitation', weight: WEAK, isMatch: createDomainMatcher(domains.chatApps) },
 ];
 // Weak, because genuine firms also link to survey, tracking and payment providers.

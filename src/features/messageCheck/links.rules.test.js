@@ -22,6 +22,7 @@ describe('findLinkSigns', () => {
     ['lookalikeLink', 'https://b\u0430nk.example'],
     ['lookalikeLink', 'https://xn--bnk-6cd.example'],
     ['shortenedLink', 'bit.ly/3xmpl'],
+    ['unusualSuffixLink', 'https://example.top/pay'],
     ['chatAppInvitation', 'https://wa.me/447700900123'],
     ['unrelatedLink', 'HSBC: see https://notices.example'],
   ])('finds %s in "%s"', (expectedId, text) => {

@@ -1,3 +1,4 @@
+import { COMBINATIONS } from './tactics/combinations';
 import {
   CONDITIONAL_NEGATIONS,
   INSTRUCTIONS,
@@ -15,12 +16,14 @@ import { LINK, SENTENCE_END } from './text/tokenizeText';
 // Limits a warning in text that has no full stops.
 const MAX_WARNING_TOKEN_COUNT = 25;
 
-const TACTICS = [...REQUESTS, ...THREATS, ...OFFERS, ...PRESSURE].map((tactic) => ({
-  ...tactic,
-  isRequest: REQUESTS.includes(tactic),
-  patterns: compilePatterns(tactic.patterns),
-  context: tactic.context && compilePatterns([[tactic.context]]),
-}));
+const TACTICS = [...REQUESTS, ...THREATS, ...OFFERS, ...PRESSURE, ...COMBINATIONS].map(
+  (tactic) => ({
+    ...tactic,
+    isRequest: REQUESTS.some(({ id }) => id === tactic.id),
+    patterns: compilePatterns(tactic.patterns),
+    contexts: [tactic.context ?? []].flat().map((wordList) => compilePatterns([[wordList]])),
+  }),
+);
 const INSTRUCTION_PATTERNS = compilePatterns(INSTRUCTIONS);
 const ROUTINE_PATTERNS = compilePatterns(ROUTINE_PHRASES);
 const NEGATION_PATTERNS = compilePatterns(NEGATIONS);
@@ -59,8 +62,8 @@ export function findTactics(tokens) {
   const findCountedMatches = (patterns) =>
     findMatches(patterns, tokens).filter(({ startIndex }) => !ignoredIndexes.has(startIndex));
 
-  const applicableTactics = TACTICS.filter(
-    ({ context }) => !context || findCountedMatches(context).length > 0,
+  const applicableTactics = TACTICS.filter(({ contexts }) =>
+    contexts.every((context) => findCountedMatches(context).length > 0),
   );
   const candidates = applicableTactics.flatMap(({ id, weight, isRequest, patterns }) =>
     findCountedMatches(patterns).map(({ startIndex, endIndex }) => ({

@@ -8,8 +8,15 @@ import { tokenizeText } from './text/tokenizeText';
 
 const TACTIC_IDS = [...REQUESTS, ...THREATS, ...OFFERS, ...PRESSURE].map(({ id }) => id);
 
-// Each row is: tactic id | matching text | similar text that must not match.
-const CASES = `
+/** Each row of `table` is: tactic id | matching text | similar text that must not match. */
+function parseCases(table) {
+  return table
+    .trim()
+    .split('\n')
+    .map((row) => row.split(' | '));
+}
+
+const CASES = parseCases(`
 blackmail | Pay up or I will send the photos to your family | Do send the photos to your family
 safeAccount | Move your savings to a secure account | Keep your account secure
 changedBankDetails | Our bank details have changed | Our bank details have not changed
@@ -37,6 +44,8 @@ investmentOffer | Guaranteed monthly returns | Returns are free for a month
 easyIncome | Earn £300 a day | I got the part-time job
 refund | You are owed a refund | We have refunded £18 to your card
 prize | You have won a holiday | She won first prize
+unexpectedMoney | Jo sent you £50: https://pay.example | Jo sent you £50
+datingOffer | Meet your secret admirer at https://meet.example | They have been dating since May
 unsolicitedOffer | Your loan is pre-approved | Your leave is approved
 curiosityBait | You have 1 new voicemail | I left you a voicemail
 secrecy | Keep this between us | Keep this receipt
@@ -44,10 +53,22 @@ refusalToTalk | I can't talk now | I can talk now
 deadline | Respond within 24 hours | We are open 24 hours
 chatAppInvitation | Add me on Telegram | She kept the old telegram
 linkInstruction | Follow this link | Do not follow this link
-sensitiveTopic | About your card: https://bank.example | About your party: https://photos.example`
-  .trim()
-  .split('\n')
-  .map((row) => row.split(' | '));
+sensitiveTopic | About your card: https://bank.example | About your party: https://photos.example`);
+
+const COMBINATION_CASES = parseCases(`
+newNumber | Dad, can you pay a bill? Phone died, on this one for now | Dad, can you pay my phone bill?
+emergency | The card failed. Can you help? I'll pay you back | Thanks for lunch, I'll pay you back
+changedBankDetails | Invoice 12: account changed, details attached | The invoice date has changed
+codeRequest | You'll get a code. Just send me it | Find the recipe and send me it
+overpayment | I paid you £90 by mistake. Send it back | I took your coat by mistake. I'll bring it back
+fee | A balance is outstanding: https://toll.example | The food was outstanding
+refund | Apply for your heating allowance | Your data allowance has been reset
+unexpectedMoney | You've been sent $500: https://pay.example | Your order has been sent
+easyIncome | We saw your CV. It is $300 for a day | We saw your CV and will be in touch
+investmentOffer | My uncle does gold trading. I can teach you | Sunday trading hours are 10 to 4
+prize | Lucky you! It's free: https://gift.example | Lucky you! It's free on Sundays
+accountThreat | Unblock it at https://card.example with your name | Can you unblock your sink?
+cancellationBait | $399 taken. For a refund ring support on 202 555 0100 | Your $9 refund is paid`);
 
 function findTacticIds(text) {
   return findTactics(tokenizeText(text)).candidates.map(({ id }) => id);
@@ -61,7 +82,7 @@ test('every tactic has a description', () => {
   expect(Object.keys(signDescriptions)).toEqual(expect.arrayContaining(TACTIC_IDS));
 });
 
-describe.each(CASES)('%s', (id, matchingText, similarText) => {
+describe.each([...CASES, ...COMBINATION_CASES])('%s', (id, matchingText, similarText) => {
   test(`matches "${matchingText}"`, () => {
     expect(findTacticIds(matchingText)).toContain(id);
   });
@@ -81,6 +102,10 @@ test('a warning cancels the rest of its sentence', () => {
 
 test('a warning does not cancel the next sentence', () => {
   expect(findTacticIds('We never ask for cash. Send us your PIN.')).toContain('codeRequest');
+});
+
+test('a later instruction to keep a code private is not a request for it', () => {
+  expect(findTacticIds('This code is for you, do not send it to anyone')).toEqual([]);
 });
 
 test('a conditional negation is still a request', () => {

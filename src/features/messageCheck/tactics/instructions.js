@@ -1,6 +1,6 @@
 import { LONG_GAP, SHORT_GAP } from '../text/matchPatterns';
 import { EMAIL, NUMBER, PHONE } from '../text/tokenizeText';
-import { LINK_MENTION } from './wordLists';
+import { CHAT_APP, LINK_MENTION } from './wordLists';
 
 const ACTION = 'validate, update, pay, check, apply, register, unlock, unblock, upgrade';
 const NEVER = "never, do not, don't, not to, must not, should not, do not ever, don't ever";
@@ -15,6 +15,9 @@ export const INSTRUCTIONS = [
   ['call, contact', SHORT_GAP, 'number, support, helpline'],
   ['text, send, sms', SHORT_GAP, 'to', NUMBER],
   ['press, dial, call', NUMBER],
+  ['text', 'y, yes'],
+  ['can you, could you', SHORT_GAP, 'help, favour, favor'],
+  ['on, via', CHAT_APP],
   ['save, delete', SHORT_GAP, 'number, it'],
 ];
 
@@ -23,6 +26,7 @@ export const ROUTINE_PHRASES = [
   ['confirm, to cancel', SHORT_GAP, 'appointment, attendance, table'],
   ['is to, can, we', 'confirm'],
   ['reply, text', 'stop, help'],
+  ['code, otp', LONG_GAP, NEVER],
   ['click, tap', SHORT_GAP, 'to unsubscribe'],
   ["you did not, you didn't, not you, wasn't you", LONG_GAP, 'ignore'],
   ['please call, call, ring', LONG_GAP, 'back of your card'],

@@ -1,5 +1,5 @@
 import { LONG_GAP, SHORT_GAP } from '../text/matchPatterns';
-import { AMOUNT, NUMBER, PERCENTAGE } from '../text/tokenizeText';
+import { AMOUNT, LINK, NUMBER, PERCENTAGE, PHONE } from '../text/tokenizeText';
 import { MODERATE } from './weights';
 import { LINK_MENTION, MONEY } from './wordLists';
 
@@ -42,7 +42,7 @@ export const OFFERS = [
     patterns: [
       [EARN, LONG_GAP, AMOUNT, SHORT_GAP, PER_PERIOD],
       ['part time, remote, online, flexible', 'job, work, position, role'],
-      ['daily', 'salary, pay, income, wage, earnings'],
+      ['daily, day', 'salary, pay, income, wage, earnings'],
       ['like, liking, rate, rating, reviewing, boosting', 'videos, products, hotels, apps'],
       ['no experience, simple tasks, from home, mystery shopper'],
     ],
@@ -71,7 +71,27 @@ export const OFFERS = [
       ['points', LONG_GAP, 'expire, expiring'],
       ['prize, giveaway, lottery, lucky draw, inheritance, next of kin, late client'],
       ['gift, reward', 'for you, is waiting'],
+      ['your', SHORT_GAP, 'gift, voucher, bonus'],
+      ['unredeemed, unclaimed, give away, giving away, giving out'],
     ],
+  },
+  {
+    id: 'unexpectedMoney',
+    weight: MODERATE,
+    // Without a link, this is a bank's routine notice of a deposit.
+    context: LINK,
+    patterns: [
+      ["sent you, gives you, you received, you've received, receive up to", SHORT_GAP, MONEY],
+      [`${MONEY}, payment`, SHORT_GAP, 'sent to you'],
+      ['you have', SHORT_GAP, 'transfer'],
+      ['congratulations, congrats'],
+    ],
+  },
+  {
+    id: 'datingOffer',
+    weight: MODERATE,
+    context: `${LINK}, ${PHONE}`,
+    patterns: [['secret admirer, fancy you, fancies you, dating, flirt, sexy, lonely, hook up']],
   },
   {
     id: 'unsolicitedOffer',
@@ -79,7 +99,9 @@ export const OFFERS = [
     patterns: [
       ["you, you're, your", SHORT_GAP, 'eligible, eligibility, qualify, shortlisted'],
       ['pre approved, preapproved, no credit check, instant loan'],
-      ['loan', LONG_GAP, 'approved, apply'],
+      ['loan', LONG_GAP, `approved, apply, ${PERCENTAGE}`],
+      ['half price'],
+      ['free', SHORT_GAP, 'texts, flights, tickets, trial'],
     ],
   },
   {
@@ -87,7 +109,11 @@ export const OFFERS = [
     weight: MODERATE,
     patterns: [
       ['you have', `a, an, one, ${NUMBER}`, SHORT_GAP, 'voicemail, message, notification'],
+      ['new, private, unread, undelivered', 'voicemail, message, notification'],
+      ['voicemail, message', 'waiting, awaiting'],
+      ['document, file', SHORT_GAP, 'shared with you'],
       ['is this you, is that you', SHORT_GAP, 'video, photo, picture'],
+      ['video, photo, picture', 'of you'],
     ],
   },
 ];

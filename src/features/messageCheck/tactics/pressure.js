@@ -1,9 +1,7 @@
 import { LONG_GAP, SHORT_GAP } from '../text/matchPatterns';
 import { LINK, NUMBER } from '../text/tokenizeText';
 import { WEAK } from './weights';
-import { PARCEL } from './wordLists';
-
-const CHAT_APP = 'whatsapp, telegram, wechat';
+import { CHAT_APP, PARCEL } from './wordLists';
 
 /** Ways of pushing the reader. Genuine messages use them too, so none is enough alone. */
 export const PRESSURE = [

@@ -6,7 +6,7 @@ import { DEVICE, LINK_MENTION, MONEY } from './wordLists';
 const PAY = 'pay, send, transfer, wire, top up';
 const DISCLOSE = `send, tell, give, share, forward, provide, read, text me, text back, reply with,
   respond with`;
-const SECRET = `otp, pin, password, passcode, cvv, digit code, verification code, security code,
+const SECRET = `otp, pin, password, passcode, cvv, digit code, six digits, verification code, security code,
   one time code, login code, seed phrase, recovery phrase, secret words`;
 const CONFIRM = `verify, confirm, update, validate, reconfirm, reverify, submit, resubmit, provide,
   enter, complete, fill in, fill out, verifying, confirming, updating`;
@@ -132,9 +132,11 @@ export const REQUESTS = [
     patterns: [
       ['log in, login, log on, log into, sign in, sign into, logging in, re register, re enter'],
       ['verify, validate, authenticate, confirm, authorise, activate, reactivate, unlock, restore'],
-      ['to, please, kindly', 'update, review, cancel, pay, secure, renew, resolve, apply'],
-      ['update, pay, apply, register', 'now, here, today, via, through, securely'],
+      ['to, please, kindly', 'update, review, cancel, pay, secure, renew, resolve, regain, apply'],
+      ['update, pay, apply, register', 'now, here, online, today, via, through, securely'],
       ['claim, redeem'],
+      ['needs to be, must be', 'updated, verified, confirmed, activated'],
+      ['download, install', SHORT_GAP, 'app, link, file, package, update'],
     ],
   },
   {

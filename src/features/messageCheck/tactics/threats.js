@@ -1,4 +1,5 @@
 import { LONG_GAP, SHORT_GAP } from '../text/matchPatterns';
+import { AMOUNT } from '../text/tokenizeText';
 import { MODERATE } from './weights';
 import { DEVICE, LINK_MENTION, MONEY, PARCEL } from './wordLists';
 
@@ -9,7 +10,7 @@ const ACCOUNT = `account, a c, card, banking, netbanking, wallet, sim, service, 
   power`;
 const BLOCKED = `blocked, locked, suspended, restricted, limited, disabled, deactivated, frozen,
   terminated, disconnected, on hold, expired, compromised, flagged, closed, deleted, removed,
-  cut off, under review, at risk`;
+  cut, under review, at risk`;
 const BLOCK = `blocked, locked, suspended, restricted, limited, disabled, frozen, suspend, restrict,
   limit, deactivate, closing, hold on, restriction on, placed on`;
 const SHUTDOWN = `suspension, termination, closure, deactivation, disconnection, interruption,
@@ -86,6 +87,7 @@ export const THREATS = [
     weight: MODERATE,
     patterns: [
       [PARCEL, LONG_GAP, UNDELIVERED],
+      ['returned to sender, will be returned'],
       [`${UNABLE}, ${PROBLEM}`, SHORT_GAP, `deliver, ${PARCEL}`],
       [INVALID, SHORT_GAP, 'address, postcode'],
       ['address', SHORT_GAP, `${INVALID}, ${PROBLEM}`],
@@ -97,7 +99,7 @@ export const THREATS = [
     id: 'fee',
     weight: MODERATE,
     patterns: [
-      [UNPAID, SHORT_GAP, `${CHARGE}, bill, debt, payment`],
+      [UNPAID, SHORT_GAP, `${CHARGE}, bill, debt, payment, invoice`],
       [`${CHARGE}, bill, payment`, SHORT_GAP, UNPAID],
       [ADVANCE_FEE_TYPE, 'fee, charge, duty, cost'],
       ['pay, settle, cover', SHORT_GAP, CHARGE],
@@ -114,6 +116,7 @@ export const THREATS = [
       ['legal, enforcement, court', 'action, proceedings, summons, notice'],
       ['warrant, your arrest, be arrested, lawsuit, prosecution, bailiffs, deportation, be fined'],
       ['avoid, result in, face', SHORT_GAP, 'fine, penalty, penalties, arrest, court'],
+      ['credit, credit score', SHORT_GAP, 'affected, damaged'],
     ],
   },
   {
@@ -122,8 +125,9 @@ export const THREATS = [
     patterns: [
       [ACCOUNT, LONG_GAP, BLOCKED],
       ['your', SHORT_GAP, 'has been, will be, temporarily', BLOCKED],
-      [BLOCK, 'your', SHORT_GAP, ACCOUNT],
-      [PROBLEM, 'with, on, in', 'your', SHORT_GAP, `${ACCOUNT}, billing, payment`],
+      [BLOCK, SHORT_GAP, 'your', SHORT_GAP, ACCOUNT],
+      ['restricted, locked, suspended', 'account'],
+      [PROBLEM, 'with, on, in, regarding', 'your', SHORT_GAP, `${ACCOUNT}, billing, payment`],
       ['avoid, prevent, result in, lead to', SHORT_GAP, SHUTDOWN],
     ],
   },
@@ -136,6 +140,13 @@ export const THREATS = [
       [ACTIVITY, SHORT_GAP, 'attempted, flagged'],
       ['detected, noticed', SHORT_GAP, `${UNFAMILIAR}, ${ACTIVITY}, ${PROBLEM}`],
       ['attempted, attempt, someone tried', SHORT_GAP, ACTIVITY],
+      [
+        'did you, are you trying',
+        SHORT_GAP,
+        'attempt, authorise, initiate, pay',
+        SHORT_GAP,
+        `${ACTIVITY}, ${AMOUNT}`,
+      ],
     ],
   },
   {
@@ -143,7 +154,7 @@ export const THREATS = [
     weight: MODERATE,
     // Without this context, the pattern matches a bank's routine "Not you? Call us" alert.
     context: `${LINK_MENTION}, renew, renewed, renewal, order, ordered, invoice, receipt,
-      subscription, membership`,
+      subscription, membership, code, passcode`,
     patterns: [
       [DENIAL],
       ['to cancel, to unsubscribe, for a refund', LONG_GAP, 'call, contact, phone, ring'],
