@@ -1,20 +1,22 @@
-const { execSync } = require('node:child_process');
-const { defineConfig } = require('@playwright/test');
+import { execSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+import { apiUrl, serverEnvironment } from './tests/e2e/support/server';
 
-const previewPort = Number(process.env.PREVIEW_PORT ?? 8190);
+const PREVIEW_PORT = 8190;
 
 function findChromium() {
   return process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 }
 
-module.exports = defineConfig({
+export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
   reporter: 'dot',
   timeout: 90_000,
+  workers: '100%',
   use: {
     actionTimeout: 15_000,
-    baseURL: `http://127.0.0.1:${previewPort}`,
+    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     contextOptions: { reducedMotion: 'reduce' },
     hasTouch: true,
     // Chromium applies text-size-adjust, which simulates large text, in mobile mode only.
@@ -27,8 +29,15 @@ module.exports = defineConfig({
     { name: 'tests', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: 'screenshots.js' },
   ],
-  webServer: {
-    command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${previewPort}`,
-    port: previewPort,
-  },
+  webServer: [
+    {
+      command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      port: PREVIEW_PORT,
+    },
+    {
+      command: 'scripts/server-python -m dev',
+      env: serverEnvironment,
+      url: `${apiUrl}/health/ready`,
+    },
+  ],
 });

@@ -5,9 +5,8 @@ import { GuideCard } from '@/components/guides/GuideCard';
 import { GuideSearchField } from '@/components/guides/GuideSearchField';
 import { NoGuidesFound } from '@/components/guides/NoGuidesFound';
 import { ScamTypeFilter } from '@/components/guides/ScamTypeFilter';
-import { openGuide } from '@/features/guides/guideNavigation';
 import { useGuideList } from '@/features/guides/useGuideList';
-import { openHelp } from '@/utils/navigation';
+import { openGuide, openHelp } from '@/utils/navigation';
 
 export default function GuidesScreen() {
   const { t } = useTranslation('guides');

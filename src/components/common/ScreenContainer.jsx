@@ -12,6 +12,7 @@ export function ScreenContainer({ header, footer, pageKey, children, ...scrollVi
     <ScreenFrame header={!isLargeText && header} footer={!isLargeText && footer}>
       <ScrollView
         key={pageKey}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={scrollContentStyle}
         {...scrollViewProps}

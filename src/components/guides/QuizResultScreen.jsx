@@ -19,7 +19,6 @@ export function QuizResultScreen({
   const { t } = useTranslation('guides');
   return (
     <ScreenContainer
-      tabIndex={0}
       header={<ScreenHeader title={t('result.title')} readAloud={readAloud} onBack={onBack} />}
       footer={
         <ButtonRow>

@@ -17,7 +17,7 @@ export function ExerciseScreen({ feedback, feedbackKey, children, ...screenProps
   }
 
   return (
-    <ScreenContainer tabIndex={0} ref={scrollViewRef} {...screenProps}>
+    <ScreenContainer ref={scrollViewRef} {...screenProps}>
       {children}
       {feedback && (
         <View key={feedbackKey} onLayout={scrollToFeedback} style={styles.feedback}>

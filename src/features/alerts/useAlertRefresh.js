@@ -1,32 +1,20 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { useAppStateChange } from '@/hooks/useAppStateChange';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { isRefreshDue } from '@/utils/isRefreshDue';
+import { useEffect, useRef } from 'react';
+import { useScheduledRefresh } from '@/hooks/useScheduledRefresh';
 import { ALERT_REFRESH_INTERVAL_MS } from './alerts.rules';
 import { useAlertsQuery } from './useAlertsQuery';
 
-/**
- * Fetches alerts at launch, on return to the foreground and on reconnection, at most once an hour
- * from the last success. A change of region always fetches.
- */
+/** Fetches alerts at most once an hour from the last success, and on every change of region. */
 export function useAlertRefresh() {
   const { regionCode, cache, query } = useAlertsQuery();
-  const isOnline = useIsOnline();
   const previousRegionCode = useRef(regionCode);
-  const hasCache = cache !== null;
 
-  function refreshIfDue() {
-    const hasRegionChanged = previousRegionCode.current !== regionCode;
+  useScheduledRefresh(query, {
+    lastSuccessAt: cache?.fetchedAt,
+    intervalMs: ALERT_REFRESH_INTERVAL_MS,
+  });
+
+  useEffect(() => {
+    if (previousRegionCode.current !== regionCode) query.refetch({ cancelRefetch: false });
     previousRegionCode.current = regionCode;
-    const isDue = isRefreshDue({
-      lastSuccessAt: cache?.fetchedAt,
-      intervalMs: ALERT_REFRESH_INTERVAL_MS,
-      now: Date.now(),
-    });
-    if (hasRegionChanged || (isOnline && isDue)) query.refetch({ cancelRefetch: false });
-  }
-
-  const handleChange = useEffectEvent(refreshIfDue);
-  useEffect(() => handleChange(), [regionCode, isOnline, hasCache]);
-  useAppStateChange((appState) => appState === 'active' && refreshIfDue());
+  }, [regionCode, query]);
 }

@@ -1,9 +1,5 @@
 import { router } from 'expo-router';
 
-export function openGuide(guideId) {
-  router.navigate(`/guides/${guideId}`);
-}
-
 export function openPart(guideId, partId) {
   router.navigate(`/guides/${guideId}/${partId}`);
 }

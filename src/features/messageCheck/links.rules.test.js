@@ -37,6 +37,7 @@ describe('findLinkSigns', () => {
     ['a brand in the path', 'https://news.example/paypal'],
     ['an accented name that imitates no brand', 'https://café.example'],
     ["a name that ends like a shortener's", 'https://rabbit.ly/a'],
+    ['an abused ending used as a subdomain', 'https://top.news.example'],
     ["the sender's own domain", 'HSBC: see https://hsbc.co.uk'],
     ['a brand that is only discussed', 'I saw this on Netflix https://reviews.example'],
   ])('finds nothing for %s', (_description, text) => {

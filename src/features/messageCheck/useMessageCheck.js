@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { openGuide } from '@/features/guides/guideNavigation';
 import { useGuide } from '@/features/guides/useGuide';
 import { selectHelplines, selectMessageReportingContacts } from '@/features/help/helplines.rules';
 import { useContactActions } from '@/features/help/useContactActions';
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
 import { OTHER_REGION_CODE } from '@/features/settings/settings.rules';
 import { useRegion } from '@/features/settings/useRegion';
-import { openHelp } from '@/utils/navigation';
+import { openGuide, openHelp } from '@/utils/navigation';
 import { analyzeMessage, findLinkDomains, selectAdvice } from './messageCheck.rules';
 import { createFormSpeech, createResultSpeech } from './messageSpeech';
 import { useBackGuard } from './useBackGuard';

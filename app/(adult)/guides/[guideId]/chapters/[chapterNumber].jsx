@@ -38,7 +38,6 @@ function ChapterScreen({ guide }) {
   if (!chapter) return <NotFoundScreen title={t('notFound.chapter')} onBack={handleBack} />;
   return (
     <ScreenContainer
-      tabIndex={0}
       pageKey={chapterNumber}
       header={<ScreenHeader title={position} readAloud={readAloud} onBack={handleBack} />}
       footer={
