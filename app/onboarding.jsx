@@ -9,21 +9,28 @@ import { ReadAloudSwitch } from '@/components/settings/ReadAloudSwitch';
 import { RegionRow } from '@/components/settings/RegionRow';
 import { completeOnboarding, updateSettings } from '@/features/settings/settings.store';
 import { useSettingsSummary } from '@/features/settings/useSettingsSummary';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { openHelp } from '@/utils/navigation';
 
 export default function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
   const { region, hasVoice, ttsEnabled } = useSettingsSummary();
 
+  // At large text the footer scrolls out of sight, so the way to Help moves to the top.
+  const isLargeText = useIsLargeText();
+  const helpButton = (
+    <AppButton label={t('helpNow')} variant="secondary" icon="life-buoy" onPress={openHelp} />
+  );
+
   const footer = (
     <>
       <AppButton label={t('start')} onPress={completeOnboarding} />
-      <AppButton label={t('helpNow')} icon="life-buoy" variant="secondary" onPress={openHelp} />
+      {!isLargeText && helpButton}
     </>
   );
 
   return (
-    <ScreenContainer footer={footer}>
+    <ScreenContainer header={isLargeText && helpButton} footer={footer}>
       <WelcomeHeader />
       <ListGroup>
         <RegionRow region={region} onPress={() => router.navigate('/region')} />

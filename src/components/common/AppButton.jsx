@@ -35,7 +35,7 @@ export function AppButton({
   return (
     <AppPressable disabled={disabled} style={[styles.button, fill, style]} {...pressableProps}>
       {hasIcons && icon && <Icon name={icon} color={iconColor} />}
-      <AppText variant="subheading" color={labelColor} align="center">
+      <AppText variant="button" color={labelColor} align="center">
         {label}
       </AppText>
       {hasIcons && trailingIcon && <Icon name={trailingIcon} color={iconColor} />}

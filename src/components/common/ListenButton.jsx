@@ -8,7 +8,7 @@ export function ListenButton({ readAloud }) {
   return (
     <PillButton
       label={readAloud.isSpeaking ? t('stop') : t('listen')}
-      icon={readAloud.isSpeaking ? 'square' : 'volume-2'}
+      icon={readAloud.isSpeaking ? 'stop-circle' : 'volume-2'}
       labelColor="textPrimary"
       isTinted={readAloud.isSpeaking}
       onPress={readAloud.toggleSpeech}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, minHeights, spacing, tones } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -14,10 +15,11 @@ export function PillButton({
   style,
   ...pressableProps
 }) {
+  const isLargeText = useIsLargeText();
   const tint = { backgroundColor: tones[tone].fill, borderColor: tones[tone].border };
   return (
     <AppPressable style={[styles.pill, isTinted && tint, style]} {...pressableProps}>
-      {icon && <Icon name={icon} size={19} color={tone} />}
+      {icon && !isLargeText && <Icon name={icon} size={19} color={tone} />}
       <AppText variant="captionBold" color={labelColor}>
         {label}
       </AppText>

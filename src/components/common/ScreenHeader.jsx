@@ -13,7 +13,7 @@ export function ScreenHeader({ title, onBack, readAloud, trailing }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const titleText = (
-    <AppText variant="bodyBold" style={isLargeText ? styles.fullWidthTitle : styles.inlineTitle}>
+    <AppText variant="screenTitle" style={isLargeText ? styles.fullWidthTitle : styles.inlineTitle}>
       {title}
     </AppText>
   );
@@ -21,7 +21,7 @@ export function ScreenHeader({ title, onBack, readAloud, trailing }) {
   return (
     <WrapRow justify="space-between">
       <AppPressable aria-label={t('goBack')} onPress={onBack} style={styles.backButton}>
-        <Icon name="arrow-left" size={24} />
+        <Icon name="arrow-left" size={isLargeText ? 36 : 24} />
       </AppPressable>
       {!isLargeText && titleText}
       {trailing}

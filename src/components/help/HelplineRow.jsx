@@ -28,9 +28,16 @@ const CATEGORY_TILES = {
   support: { icon: 'heart', tone: 'accent' },
 };
 
+function isNumberContact({ method }) {
+  return method === 'phone' || method === 'sms';
+}
+
 function ContactText({ contact }) {
-  const isNumber = contact.method === 'phone' || contact.method === 'sms';
-  return <AppText variant={isNumber ? 'captionBold' : 'caption'}>{formatContact(contact)}</AppText>;
+  return (
+    <AppText variant={isNumberContact(contact) ? 'captionBold' : 'caption'}>
+      {formatContact(contact)}
+    </AppText>
+  );
 }
 
 /**
@@ -60,8 +67,10 @@ export function HelplineRow({ helpline, isDetailed = false, canOpenWebsites = tr
             {subtitle}
           </AppText>
         )}
-        {mainContact && <ContactText contact={mainContact} />}
+        {mainContact && isNumberContact(mainContact) && <ContactText contact={mainContact} />}
       </MediaRow>
+      {/* An email or web address has no spaces to wrap at, so it takes the full width. */}
+      {mainContact && !isNumberContact(mainContact) && <ContactText contact={mainContact} />}
       {isDetailed && mainContact && (
         <>
           <AppText variant="caption" color="textSecondary">

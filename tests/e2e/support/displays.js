@@ -8,8 +8,8 @@ export const displays = {
 
 // The preview ignores maxFontSizeMultiplier, so the same caps are applied by selector.
 const FONT_SCALE_CAPS = [
-  ...['display', 'title', 'heading'].map((variant) => [
-    `[style*="font-size: ${typography[variant].fontSize}px"]`,
+  ...['display', 'title', 'heading', 'subheading', 'screenTitle'].map((variant) => [
+    `[style*="font-size: ${typography[variant].fontSize}px; line-height: ${typography[variant].lineHeight}px"]`,
     maxFontScales[variant],
   ]),
   ['[role="tablist"]', maxFontScales.tabBar],

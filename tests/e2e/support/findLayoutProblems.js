@@ -71,10 +71,10 @@ export function findLayoutProblems(minTargetSize) {
     range.selectNodeContents(textNode);
     const box = range.getBoundingClientRect();
     // A range includes the space at the end of a wrapped line and the font's empty ascent.
-    const tolerance = parseFloat(getComputedStyle(element).fontSize) / 3;
+    const fontSize = parseFloat(getComputedStyle(element).fontSize);
     if (
-      isClipped(box, element, ['overflowX', 'left', 'right'], tolerance) ||
-      isClipped(box, element, ['overflowY', 'top', 'bottom'], tolerance)
+      isClipped(box, element, ['overflowX', 'left', 'right'], fontSize / 3) ||
+      isClipped(box, element, ['overflowY', 'top', 'bottom'], fontSize / 10)
     ) {
       problems.push(`clipped text: ${textNode.data.slice(0, 40)}`);
     }
