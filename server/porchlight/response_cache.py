@@ -20,6 +20,8 @@ from porchlight.schemas import ErrorResponse
 
 logger = logging.getLogger(__name__)
 
+REFRESH_WAIT_SECONDS = 1.5
+
 # Phones always revalidate, so that pull to refresh works. A proxy may keep a copy for a minute.
 CACHE_CONTROL = "public, max-age=0, s-maxage=60"
 
@@ -53,7 +55,7 @@ class ResponseCache:
         self._ttl_seconds = ttl_seconds
         self._entry: CacheEntry | None = None
         self._expires_at = 0.0
-        self._refresh_lock = asyncio.Lock()
+        self._refresh_task: asyncio.Task[None] | None = None
 
     async def build_response(self, request: Request) -> Response:
         entry = await self._get_entry()
@@ -71,26 +73,25 @@ class ResponseCache:
         return Response(body, headers=headers, media_type="application/json")
 
     async def _get_entry(self) -> CacheEntry:
-        # The request that finds the entry expired waits for new data, so an idle server never
-        # answers with an old list. Requests that arrive during that refresh do not wait.
-        if self._entry and (self._is_fresh() or self._refresh_lock.locked()):
-            return self._entry
-        async with self._refresh_lock:
-            if not self._is_fresh():
-                await self._refresh_entry()
+        if self._refresh_task is None and time.monotonic() >= self._expires_at:
+            self._refresh_task = asyncio.create_task(self._refresh_entry())
+            # This request waits, so that an idle server does not answer with an old list.
+            # Requests that arrive during the refresh get the current entry at once.
+            await asyncio.wait([self._refresh_task], timeout=REFRESH_WAIT_SECONDS)
+        if self._entry is None and self._refresh_task:
+            await asyncio.wait([self._refresh_task])
         if self._entry is None:
             raise HTTPException(status.HTTP_503_SERVICE_UNAVAILABLE, "Database unavailable")
         return self._entry
-
-    def _is_fresh(self) -> bool:
-        return time.monotonic() < self._expires_at
 
     async def _refresh_entry(self) -> None:
         try:
             self._entry = await asyncio.to_thread(self._load_entry)
         except DATABASE_ERRORS as error:
             logger.warning("Cache refresh failed: %s", error)
-        self._expires_at = time.monotonic() + self._ttl_seconds
+        finally:
+            self._expires_at = time.monotonic() + self._ttl_seconds
+            self._refresh_task = None
 
     def _load_entry(self) -> CacheEntry:
         with Session(self._engine) as session:
