@@ -11,19 +11,21 @@ STATUS_LABELS = {
     AlertStatus.EXPIRED: "Expired",
 }
 
-SCAM_TYPE_LABELS = {
-    ScamType.PHISHING: "Phishing",
-    ScamType.IMPERSONATION: "Impersonation",
-    ScamType.INVESTMENT: "Investment",
-    ScamType.SHOPPING: "Shopping",
-    ScamType.REMOTE_ACCESS: "Remote access",
-    ScamType.INVOICE: "Invoices",
-    ScamType.ROMANCE: "Romance",
-    ScamType.JOBS: "Jobs",
-    ScamType.PRIZES: "Prizes",
-    ScamType.RECOVERY: "Recovery",
-    ScamType.OTHER: "Other",
+# The label and tone that the app gives each type.
+SCAM_TYPE_BADGES = {
+    ScamType.PHISHING: ("Phishing", "info"),
+    ScamType.IMPERSONATION: ("Impostors", "warning"),
+    ScamType.INVESTMENT: ("Investment", "success"),
+    ScamType.SHOPPING: ("Shopping", "primary"),
+    ScamType.REMOTE_ACCESS: ("Remote access", "accent"),
+    ScamType.INVOICE: ("Invoices", "warning"),
+    ScamType.ROMANCE: ("Romance", "accent"),
+    ScamType.JOBS: ("Jobs", "info"),
+    ScamType.PRIZES: ("Prizes", "primary"),
+    ScamType.RECOVERY: ("Recovery", "success"),
+    ScamType.OTHER: ("Scam warning", "warning"),
 }
+SCAM_TYPE_LABELS = {scam_type: label for scam_type, (label, _tone) in SCAM_TYPE_BADGES.items()}
 
 REVIEW_REASON_LABELS = {
     Category.NO_SUMMARY: "Came without a summary",

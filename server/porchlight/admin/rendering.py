@@ -8,7 +8,12 @@ from fastapi.responses import RedirectResponse
 from fastapi.templating import Jinja2Templates
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from porchlight.admin.labels import REVIEW_REASON_LABELS, SCAM_TYPE_LABELS, STATUS_LABELS
+from porchlight.admin.labels import (
+    REVIEW_REASON_LABELS,
+    SCAM_TYPE_BADGES,
+    SCAM_TYPE_LABELS,
+    STATUS_LABELS,
+)
 from porchlight.regions import REGION_NAMES
 
 
@@ -31,6 +36,7 @@ environment.filters.update(format_date=format_date, format_date_time=format_date
 environment.globals.update(
     REGION_NAMES=REGION_NAMES,
     REVIEW_REASON_LABELS=REVIEW_REASON_LABELS,
+    SCAM_TYPE_BADGES=SCAM_TYPE_BADGES,
     SCAM_TYPE_LABELS=SCAM_TYPE_LABELS,
     STATUS_LABELS=STATUS_LABELS,
 )

@@ -88,14 +88,17 @@ main:has(.sign-in) {
 
 .phone {
   min-height: 520px;
-  padding: 28px var(--gutter);
+  padding: 24px var(--gap);
   border: 6px solid var(--surface-raised);
   border-radius: 40px;
 }
 
-.phone .button {
-  margin-top: auto;
-  pointer-events: none;
+.preview-link {
+  display: flex;
+  align-items: center;
+  gap: var(--gap);
+  padding: var(--gap);
+  font-weight: 700;
 }
 
 .preview-body {

@@ -40,7 +40,7 @@
     {{ fields.text_field("title", "Title", "Name the scam in a few plain words.") }}
     {{ fields.text_area("body", "Alert text", "Say what happens, then what to do. Web addresses never become links.") }}
     <div class="columns">
-      {{ fields.select_field("scam_type", "Type of scam", "Shown as a label.", SCAM_TYPE_LABELS, "Choose a type") }}
+      {{ fields.select_field("scam_type", "Type of scam", "If none fits, choose Scam warning.", SCAM_TYPE_LABELS, "Choose a type") }}
       {{ fields.select_field("guide_id", "Related guide", "Optional. Opens from the alert.", guide_titles, "No guide") }}
     </div>
     {{ fields.checkbox_group("region_codes", "Regions", "Where should people see it?", REGION_NAMES) }}

@@ -11,8 +11,9 @@
 {% endmacro %}
 
 {% macro scam_type_chip(scam_type) %}
-{% if scam_type in SCAM_TYPE_LABELS %}
-<span class="chip tone-info">{{ SCAM_TYPE_LABELS[scam_type] }}</span>
+{% if scam_type in SCAM_TYPE_BADGES %}
+{% set label, tone = SCAM_TYPE_BADGES[scam_type] %}
+<span class="chip tone-{{ tone }}">{{ label }}</span>
 {% endif %}
 {% endmacro %}
 
