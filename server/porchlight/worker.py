@@ -21,7 +21,7 @@ def create_celery_app(settings: WorkerSettings) -> Celery:
     app = Celery("porchlight", broker=str(settings.redis_url))
     app.conf.update(
         # Deployments that share a Redis server must not consume each other's tasks.
-        task_default_queue=build_driver_url(settings.database_url).database,
+        task_default_queue=f"{build_driver_url(settings.database_url).database}.alerts",
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         worker_enable_remote_control=False,
