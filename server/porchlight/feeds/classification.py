@@ -12,6 +12,7 @@ from enum import StrEnum
 from porchlight.feeds.vocabulary import (
     ENFORCEMENT,
     NEWS,
+    POSSIBLE_NEWS,
     POSSIBLE_SCAM,
     READER,
     SCAM,
@@ -52,14 +53,16 @@ RULES = [
     Rule(Category.TECHNICAL, text=[TECHNICAL]),
     Rule(Category.NEWS, title=[NEWS]),
     Rule(Category.NEWS, text=[ENFORCEMENT]),
+    # The title warns.
+    Rule(Category.SCAM_WARNING, title=[WARNING], text=[SCAM]),
+    Rule(Category.SCAM_WARNING, title=[WARNING, POSSIBLE_SCAM], text=[TACTIC]),
+    Rule(Category.NEWS, title=[POSSIBLE_NEWS]),
     # The title names a scam, and the item warns, advises or says how the scam works.
     Rule(Category.SCAM_WARNING, title=[SCAM], text=[WARNING]),
     Rule(Category.SCAM_WARNING, title=[SCAM], text=[READER]),
     Rule(Category.SCAM_WARNING, title=[SCAM], text=[TACTIC]),
-    # A less definite title needs more evidence.
-    Rule(Category.SCAM_WARNING, title=[POSSIBLE_SCAM, WARNING], text=[TACTIC]),
     Rule(Category.SCAM_WARNING, title=[POSSIBLE_SCAM], text=[SCAM, TACTIC]),
-    Rule(Category.SCAM_WARNING, title=[WARNING], text=[SCAM]),
+    # The title does neither, so the item must also address the reader.
     Rule(Category.SCAM_WARNING, text=[SCAM, TACTIC, READER]),
     Rule(Category.SCAM_WARNING, text=[SCAM, WARNING, READER]),
     Rule(Category.UNCLEAR, text=[SCAM]),

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable
 
 from bs4 import BeautifulSoup
+from bs4.exceptions import ParserRejectedMarkup
 
 from porchlight.text import normalize_line
 
@@ -41,8 +42,12 @@ SENTENCE_END = re.compile(r"(?<=\w\w[.!?]) (?=[A-Z])")
 
 
 def extract_paragraphs(html: str) -> list[str]:
-    # The wrapper stops Beautiful Soup from mistaking a short text for a URL or a file name.
-    document = BeautifulSoup(f"<div>{html[:MAX_HTML_LENGTH]}</div>", "html.parser")
+    """Return the text of each block in `html`, or nothing if the markup cannot be parsed."""
+    try:
+        # The wrapper stops Beautiful Soup from mistaking a short text for a URL or a file name.
+        document = BeautifulSoup(f"<div>{html[:MAX_HTML_LENGTH]}</div>", "html.parser")
+    except ParserRejectedMarkup:
+        return []
     for element in document.select(NON_CONTENT_SELECTOR):
         element.extract()
     for element in document.find_all(CELL_TAGS):

@@ -17,10 +17,11 @@ WARNING_LABEL = compile_terms(
 
 SCAM = compile_terms(
     r"""scam, scamm(er|ed|ing), fraudster, con artist, swindler, (ph|sm|v|qu)ishing,
-    impersonat\w+, impost[eo]r, spoof\w*, bogus, pos(e|ing) as, pretend(s|ing)? to be"""
+    impersonat\w+, impost[eo]r, spoof\w*, bogus, pos(e|ing) as, trick(s|ed|ing)?( \w+)? into,
+    (pretend|claim|purport)(s|ing)? to be"""
 )
 
-# Also common in policy and enforcement news, so these count only beside a warning.
+# Also common in policy and product safety news, so these need more evidence.
 POSSIBLE_SCAM = compile_terms(
     r"""fraud, fraudulent, fake, phon(e)?y, deceptive, dishonest, identity theft, extortion,
     unauthori[sz]ed firm"""
@@ -29,35 +30,41 @@ POSSIBLE_SCAM = compile_terms(
 WARNING = compile_terms(
     r"""warn(ed|ing)?, alert, advisory, beware, be aware, (watch|look) out, wary, vigilan\w+,
     caution, urged?, remind(ed|er)?, avoid(ing)?, spot(ting)?, recogni[sz]e, signs of, ignore,
-    hang up, do not, don.t, never, stay safe, protect yourself"""
+    hang up, do not, don.t, never, stay safe, protect yourself, circulating"""
 )
 
 READER = compile_terms("you, your, yourself")
 
 TACTIC = compile_terms(
-    r"""impersonat\w+, pos(e|ing) as, pretend(ing)?, claim(s|ing)? to, purport\w*,
-    target(ed|ing)?, exploit(ing)?, trick(ed|ing)?, lur(e|ed|ing), steal(ing)?, circulating,
-    ask(s|ed|ing)? (for|to), demand(ing)?, unsolicited, unexpected, fake, caller, phone call,
-    text, email, letter, message, link"""
+    r"""impersonat\w+, pos(e|ing) as, pretend(ing)?, claim(s|ing)? to, purport\w*, target(ing)?,
+    exploit(ing)?, trick(ing)?, lur(e|ing), steal(ing)?, ask(s|ed|ing)? (for|to), demand(ing)?,
+    offer(ing)?, promis(e|ing), unsolicited, unexpected, call(er|ing)?, text, email, letter,
+    message, link, website, ad(vert)?"""
 )
 
 # Reports of what an authority has done. These count in the summary too.
 ENFORCEMENT = compile_terms(
     r"""sentenced, jailed, convict(ed|ion), indict\w+, plead\w* guilty, found guilty, prosecut\w+,
-    fined, sue[sd], lawsuit, settlement, disqualified, wound up, extradit\w+,
-    (appear|appears|appeared) in( \w+)*? court, enforcement action"""
+    (was|were|have|has been) (arrested|charged), fined, sue[sd], lawsuit, settlement, sanction,
+    disqualified, wound up, extradit\w+, appear(s|ed)? in( \w+)*? court, enforcement action"""
 )
 
 # Words that make a headline news, although a warning's summary may well contain them.
 NEWS = compile_terms(
-    r"""arrested, arrests, charged, charges (laid|against), court, banned, penalt(y|ies), seize[sd],
+    r"""arrested, arrests, charged, charges (laid|against), custody, ordered to, banned, seize[sd],
     raid, busted, dismantle[sd], shut down, crack(s|ing)? ?down, takes? action, case against,
-    speech, remarks, keynote, testimony, conference, summit, webinar, workshop, seminar, podcast,
-    forum, roundtable, award, appoint\w+, vacanc(y|ies), awareness (day|week|month|campaign),
-    prevention (week|month), launch(es|ed), announce[sd], publishe[sd], welcome[sd], unveil\w*,
-    consultation, legislation, new (law|rule|power|measure), regulation, strategy, framework,
-    charter, task ?force, partnership, agreement, minister, funding, (annual|new|quarterly) report,
-    survey, research, statistic, figures, losses"""
+    (send|return|issue)s( \S+)*? refund, speech, remarks, keynote, testimony, conference, summit,
+    webinar, workshop, seminar, podcast, forum, roundtable, join us, appoint(s|ed), welcome[sd],
+    (awareness|prevention|protection) (day|week|month|campaign), launch(es|ed), announce[sd],
+    publishe[sd], unveil\w*, consultation, legislation, strategy, framework, charter, task ?force,
+    partnership, (annual|new|quarterly) report, research, statistic, figures"""
+)
+
+# Usually news in a headline, but also what a scam is about or how much it has cost.
+POSSIBLE_NEWS = compile_terms(
+    r"""court, penalt(y|ies), award, vacanc(y|ies), new (law|rule|power|measure), regulation,
+    agreement, minister, funding, survey, losses, million, billion, (wo)?m[ae]n, gang,
+    (benefit|welfare) fraud\w*"""
 )
 
 # Advisories for system administrators.

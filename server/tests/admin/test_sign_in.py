@@ -9,15 +9,15 @@ from tests.admin.support import ConsoleClient
 
 
 @pytest.fixture
-def provider(httpserver):
+def oidc_provider(httpserver):
     return LoopbackProvider(httpserver)
 
 
 @pytest.fixture
-def client(console_settings, provider):
+def console_client(console_settings, oidc_provider):
     settings = OidcSettings(
         **console_settings.model_dump(),
-        oidc_issuer=provider.issuer,
+        oidc_issuer=oidc_provider.issuer,
         oidc_client_id=CLIENT_ID,
         oidc_client_secret="client-secret",
     )
@@ -26,15 +26,15 @@ def client(console_settings, provider):
 
 
 @pytest.fixture
-def callback_url(client, provider):
-    response = client.get("/sign-in/start", follow_redirects=False)
-    return provider.approve_request(response.headers["location"])
+def callback_url(console_client, oidc_provider):
+    response = console_client.get("/sign-in/start", follow_redirects=False)
+    return oidc_provider.approve_request(response.headers["location"])
 
 
-def test_allowed_verified_address_signs_in(client, callback_url):
-    client.get(callback_url)
+def test_allowed_verified_address_signs_in(console_client, callback_url):
+    console_client.get(callback_url)
 
-    assert client.is_signed_in()
+    assert console_client.is_signed_in()
 
 
 @pytest.mark.parametrize(
@@ -42,11 +42,13 @@ def test_allowed_verified_address_signs_in(client, callback_url):
     [{"email_verified": False}, {"email_verified": "false"}, {"email": "outsider@example.com"}],
     ids=str,
 )
-def test_unverified_or_unlisted_address_is_refused(client, provider, callback_url, claims):
-    provider.userinfo.update(claims)
+def test_unverified_or_unlisted_address_is_refused(
+    console_client, oidc_provider, callback_url, claims
+):
+    oidc_provider.userinfo.update(claims)
 
-    assert client.get(callback_url).status_code == 403
-    assert not client.is_signed_in()
+    assert console_client.get(callback_url).status_code == 403
+    assert not console_client.is_signed_in()
 
 
 @pytest.mark.parametrize(
@@ -60,37 +62,41 @@ def test_unverified_or_unlisted_address_is_refused(client, provider, callback_ur
     ],
     ids=str,
 )
-def test_id_token_with_a_wrong_claim_is_refused(client, provider, callback_url, claims):
-    provider.id_token_claims.update(claims)
+def test_id_token_with_a_wrong_claim_is_refused(
+    console_client, oidc_provider, callback_url, claims
+):
+    oidc_provider.id_token_claims.update(claims)
 
-    assert client.get(callback_url).status_code == 400
-    assert not client.is_signed_in()
-
-
-def test_id_token_with_a_wrong_signature_is_refused(client, provider, callback_url):
-    provider.signing_key = generate_key()
-
-    assert client.get(callback_url).status_code == 400
+    assert console_client.get(callback_url).status_code == 400
+    assert not console_client.is_signed_in()
 
 
-def test_callback_for_another_browser_is_refused(client, callback_url):
-    client.cookies.clear()
+def test_id_token_with_a_wrong_signature_is_refused(console_client, oidc_provider, callback_url):
+    oidc_provider.signing_key = generate_key()
 
-    assert client.get(callback_url).status_code == 400
-
-
-def test_cancelled_sign_in_can_be_tried_again(client):
-    assert "Sign-in did not finish" in client.get("/sign-in/callback?error=access_denied").text
+    assert console_client.get(callback_url).status_code == 400
 
 
-def test_session_cookie_is_secure(client, callback_url):
-    response = client.get(callback_url, follow_redirects=False)
+def test_callback_for_another_browser_is_refused(console_client, callback_url):
+    console_client.cookies.clear()
+
+    assert console_client.get(callback_url).status_code == 400
+
+
+def test_cancelled_sign_in_can_be_tried_again(console_client):
+    assert (
+        "Sign-in did not finish" in console_client.get("/sign-in/callback?error=access_denied").text
+    )
+
+
+def test_session_cookie_is_secure(console_client, callback_url):
+    response = console_client.get(callback_url, follow_redirects=False)
 
     attributes = set(response.headers["set-cookie"].lower().split("; "))
     assert {"secure", "httponly", "samesite=lax"} <= attributes
 
 
-def test_failing_provider_is_explained(client, httpserver):
+def test_failing_provider_is_explained(console_client, httpserver):
     httpserver.clear_all_handlers()
 
-    assert "sign-in service is not answering" in client.get("/sign-in/start").text
+    assert "sign-in service is not answering" in console_client.get("/sign-in/start").text

@@ -20,13 +20,13 @@ class Inbox:
 
 
 @pytest.fixture
-def inbox():
+def mail_inbox():
     return Inbox()
 
 
 @pytest.fixture
-def mail_settings(settings, inbox):
-    controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port())
+def mail_settings(settings, mail_inbox):
+    controller = Controller(mail_inbox, hostname="127.0.0.1", port=find_free_port())
     controller.start()
     yield BuildSettings(
         **settings.model_dump(exclude_unset=True),
@@ -49,28 +49,28 @@ def build_at_hours(settings, *elapsed_hours):
         build_alerts(settings, NOW + timedelta(hours=hours))
 
 
-def test_no_notice_is_sent_within_a_day(mail_settings, inbox):
+def test_no_notice_is_sent_within_a_day(mail_settings, mail_inbox):
     build_at_hours(mail_settings, 0, 23)
 
-    assert inbox.messages == []
+    assert mail_inbox.messages == []
 
 
-def test_one_notice_is_sent_for_a_long_outage(mail_settings, inbox):
+def test_one_notice_is_sent_for_a_long_outage(mail_settings, mail_inbox):
     build_at_hours(mail_settings, 0, 24, 25, 72)
 
-    assert len(inbox.messages) == 1
+    assert len(mail_inbox.messages) == 1
 
 
-def test_notice_tells_every_operator_the_source_and_error(mail_settings, inbox):
+def test_notice_tells_every_operator_the_source_and_error(mail_settings, mail_inbox):
     build_at_hours(mail_settings, 0, 24)
 
-    [message] = inbox.messages
+    [message] = mail_inbox.messages
     assert [address.username for address in message["To"].addresses] == ["first", "second"]
     assert "office" in message["Subject"]
     assert "HTTP status 403" in message.get_body().get_content()
 
 
-def test_new_outage_gets_a_new_notice(mail_settings, inbox, feed_server):
+def test_new_outage_gets_a_new_notice(mail_settings, mail_inbox, feed_server):
     build_at_hours(mail_settings, 0, 24)
     feed_server.set_entries()
     build_at_hours(mail_settings, 25)
@@ -78,15 +78,15 @@ def test_new_outage_gets_a_new_notice(mail_settings, inbox, feed_server):
 
     build_at_hours(mail_settings, 26, 50)
 
-    assert len(inbox.messages) == 2
+    assert len(mail_inbox.messages) == 2
 
 
-def test_notice_is_retried_after_a_mail_error(mail_settings, inbox, closed_port):
+def test_notice_is_retried_after_a_mail_error(mail_settings, mail_inbox, closed_port):
     build_at_hours(mail_settings.model_copy(update={"smtp_port": closed_port}), 0, 24)
 
     build_at_hours(mail_settings, 25)
 
-    assert len(inbox.messages) == 1
+    assert len(mail_inbox.messages) == 1
 
 
 def test_notice_is_logged_once_without_smtp_settings(settings, caplog):

@@ -104,6 +104,12 @@ def test_entry_without_a_title_is_skipped(preview_bytes):
     assert len(preview_bytes(build_feed(build_entry(title=None), build_entry(guid="2")))) == 1
 
 
+def test_broken_html_in_one_entry_does_not_fail_the_feed(preview_bytes):
+    content = build_feed(build_entry(description="<![unknown[ text"), build_entry(guid="2"))
+
+    assert len(preview_bytes(content)) == 2
+
+
 def test_repeated_entry_is_read_once(preview_bytes):
     assert len(preview_bytes(build_feed(build_entry(), build_entry()))) == 1
 
