@@ -15,7 +15,8 @@ export function createFakeSpeech(voices = sampleVoices) {
       queue.push({ text, ...options });
     },
     stopSpeech() {
-      for (const utterance of queue.splice(0)) utterance.onEnd();
+      // A real engine reports the end of an utterance asynchronously.
+      for (const utterance of queue.splice(0)) Promise.resolve().then(utterance.onEnd);
     },
   };
 }

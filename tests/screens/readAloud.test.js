@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeSpeech } from '../../dev/fakes/speech';
+import { createChildSessionRecords } from '../support/children';
 import { advanceTime, changeAppState, pressControl, renderApp } from '../support/renderApp';
 
 function queryListenButton() {
@@ -49,6 +50,17 @@ test('speech stops when the app goes to the background', async () => {
   await changeAppState('background');
 
   expect(speech.queue).toEqual([]);
+});
+
+test("leaving a screen in mid-speech does not cut off the next screen's narration", async () => {
+  const { speech } = await renderApp({
+    path: '/kids/topics/g1-privacy',
+    records: createChildSessionRecords(),
+  });
+
+  await pressControl(/The key in your head/);
+
+  expect(speech.getQueuedText()).toContain('A key opens your front door.');
 });
 
 test('choosing a voice plays a sample in it', async () => {

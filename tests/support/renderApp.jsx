@@ -20,7 +20,7 @@ export function advanceTime(durationMs = 0) {
 }
 
 /** Starts the real router and stores over the current storage. Returns the fake services. */
-export async function launchApp({
+async function launchApp({
   path = '/',
   alertsScenario,
   isOnline,

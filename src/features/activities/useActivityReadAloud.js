@@ -1,5 +1,5 @@
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
-import { joinLines } from './narration';
+import { joinLines } from '@/utils/joinLines';
 
 /** Reads `lines` on request, and automatically for the group that cannot read yet. */
 export function useActivityReadAloud(ageGroup, lines) {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { joinLines } from './narration';
+import { joinLines } from '@/utils/joinLines';
 import { useActivityReadAloud } from './useActivityReadAloud';
 
 /**

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { formatContact, listContacts, selectLeadingHelplines } from '@/utils/helplineContacts';
+import { joinLines } from '@/utils/joinLines';
 
 // Three or more digits with optional separators, but not an amount (£85,000) or "120 days".
 const PHONE_NUMBER_PATTERN = /(?<=^|\s)\d[\d -]+\d(?!\d|,\d| days)/g;
@@ -40,12 +41,12 @@ function listEndingLines({ facts, evidence, hasRecoveryWarning, supportText, sup
   ];
 }
 
-function joinLines(lines) {
-  return spellPhoneNumbers(lines.flat().filter(Boolean).join('\n'));
+function createSpeech(lines) {
+  return spellPhoneNumbers(joinLines(lines));
 }
 
 export function createHelpNowSpeech({ flows, region }) {
-  return joinLines([
+  return createSpeech([
     t('help:now.title'),
     t('help:now.text'),
     flows.flatMap(({ title, summary }) => [title, summary]),
@@ -54,7 +55,7 @@ export function createHelpNowSpeech({ flows, region }) {
 }
 
 export function createStepSpeech({ step, ending, helplines, region }) {
-  return joinLines([
+  return createSpeech([
     step.title,
     step.text,
     step.choices?.map(({ label }) => label),

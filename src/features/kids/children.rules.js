@@ -11,7 +11,7 @@ export function getAgeGroup(ageGroupId) {
   return ageGroups.find((ageGroup) => ageGroup.id === ageGroupId);
 }
 
-export function normalizeNickname(text) {
+function normalizeNickname(text) {
   return text.replace(/[\s\u200B]+/g, ' ').trim();
 }
 

@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useId } from 'react';
 import { useSettingsStore } from '@/features/settings/settings.store';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useServices } from '@/providers/ServicesContext';
 import { splitIntoUtterances } from './readAloud.rules';
+import { getActiveRequest, setActiveRequest, useReadAloudStore } from './readAloud.store';
 import { useVoices } from './useVoices';
 
 /** Speaks in the user's voice and speed. Speech stops when the screen or the app loses focus. */
@@ -11,33 +12,33 @@ export function useSpeech() {
   const { speech } = useServices();
   const { ttsEnabled, ttsRate } = useSettingsStore();
   const { voice } = useVoices();
-  const [isSpeaking, setIsSpeaking] = useState(false);
-  // The end event of replaced speech arrives late, so each event is matched to its own request.
-  const activeRequest = useRef(null);
+  const speakerId = useId();
+  const isSpeaking = useReadAloudStore(
+    ({ activeRequest }) => activeRequest?.speakerId === speakerId,
+  );
   const isAvailable = ttsEnabled && voice !== undefined;
 
+  // A screen loses focus after the next one has started its narration, so it stops only its own.
   const stopSpeech = useCallback(() => {
-    if (activeRequest.current === null) return;
-    activeRequest.current = null;
-    setIsSpeaking(false);
+    if (getActiveRequest()?.speakerId !== speakerId) return;
+    setActiveRequest(null);
     speech.stopSpeech();
-  }, [speech]);
+  }, [speakerId, speech]);
 
   /** Replaces any speech in progress. `overrides` may hold `voiceId` and `rate`. */
   function speakText(text, overrides) {
     const utterances = splitIntoUtterances(text);
     if (!isAvailable || utterances.length === 0) return;
-    const request = { remainingCount: utterances.length };
+    const request = { speakerId };
+    let remainingCount = utterances.length;
 
+    // The end events of replaced speech arrive late, and must not end the newer request.
     function handleUtteranceEnd() {
-      request.remainingCount -= 1;
-      if (request.remainingCount > 0 || activeRequest.current !== request) return;
-      activeRequest.current = null;
-      setIsSpeaking(false);
+      remainingCount -= 1;
+      if (remainingCount === 0 && getActiveRequest() === request) setActiveRequest(null);
     }
 
-    activeRequest.current = request;
-    setIsSpeaking(true);
+    setActiveRequest(request);
     speech.stopSpeech();
     const options = {
       voiceId: voice.identifier,
