@@ -93,7 +93,7 @@ describe('playback', () => {
 describe('narration', () => {
   test('speaks each caption as it appears', async () => {
     const { speech } = await playVideo();
-    act(() => speech.stopSpeech());
+    await act(async () => speech.stopSpeech());
     emitTime(secondCaption.start);
     expect(speech.getQueuedText()).toBe(secondCaption.text);
   });
@@ -108,7 +108,7 @@ describe('narration', () => {
   test('resumes the picture once a slow voice has finished', async () => {
     const { speech } = await playVideo();
     emitTime(secondCaption.start);
-    act(() => speech.stopSpeech());
+    await act(async () => speech.stopSpeech());
     expect(getLatestPlayer().playing).toBe(true);
   });
 
