@@ -7,6 +7,7 @@ import sys
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime
 
+import psutil
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -45,6 +46,8 @@ def run_development_server() -> None:
     api.add_middleware(CORSMiddleware, allow_origins=["*"], allow_headers=["*"])
 
     print(f"API:     http://127.0.0.1:{settings.api_port}/alerts?region=GB")
+    for address in list_lan_addresses():
+        print(f"         http://{address}:{settings.api_port} from a phone")
     print(f"Console: http://127.0.0.1:{settings.console_port}", flush=True)
     serve_until_signal({api_socket: api, console_socket: create_development_console(settings)})
 
@@ -58,6 +61,15 @@ def create_development_console(settings: DevelopmentSettings) -> FastAPI:
     console = create_console(console_settings, StandInIdentityProvider())
     console.add_middleware(TrustedHostMiddleware, allowed_hosts=LOOPBACK_HOSTS)
     return console
+
+
+def list_lan_addresses() -> list[str]:
+    return [
+        entry.address
+        for entries in psutil.net_if_addrs().values()
+        for entry in entries
+        if entry.family == socket.AF_INET and not entry.address.startswith("127.")
+    ]
 
 
 def bind_socket(host: str, port: int, variable_name: str) -> socket.socket:
