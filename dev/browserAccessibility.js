@@ -10,6 +10,7 @@ export function createBrowserAccessibility() {
   const fontScaleStore = createStore(readFontScale);
   window.addEventListener('resize', () => fontScaleStore.setState(readFontScale()));
   return {
+    getIsScreenReaderOn: () => false,
     getFontScale: fontScaleStore.getState,
     subscribeToFontScale: fontScaleStore.subscribe,
     moveFocus: (element) => element.focus(),

@@ -1,6 +1,7 @@
 export function createFakeAccessibility(fontScale = 1) {
   const accessibility = {
     focusedElement: null,
+    getIsScreenReaderOn: () => false,
     getFontScale: () => fontScale,
     subscribeToFontScale: () => () => {},
     moveFocus(element) {

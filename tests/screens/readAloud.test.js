@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeAccessibility } from '../../dev/fakes/accessibility';
 import { createFakeSpeech } from '../../dev/fakes/speech';
 import { createChildSessionRecords } from '../support/children';
 import { advanceTime, changeAppState, pressControl, renderApp } from '../support/renderApp';
@@ -61,6 +62,18 @@ test("leaving a screen in mid-speech does not cut off the next screen's narratio
   await pressControl(/The key in your head/);
 
   expect(speech.getQueuedText()).toContain('A key opens your front door.');
+});
+
+test('narration does not start by itself while a screen reader is on', async () => {
+  const accessibility = { ...createFakeAccessibility(), getIsScreenReaderOn: () => true };
+
+  const { speech } = await renderApp({
+    path: '/kids/challenge',
+    records: createChildSessionRecords(),
+    serviceOverrides: { accessibility },
+  });
+
+  expect(speech.queue).toEqual([]);
 });
 
 test('choosing a voice plays a sample in it', async () => {

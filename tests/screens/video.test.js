@@ -112,6 +112,13 @@ describe('narration', () => {
     expect(getLatestPlayer().playing).toBe(true);
   });
 
+  test('resumes the picture when the voice never reports its end', async () => {
+    await playVideo();
+    emitTime(secondCaption.start);
+    await advanceTime(20_000);
+    expect(getLatestPlayer().playing).toBe(true);
+  });
+
   test('keeps playing silently when the voice is switched off', async () => {
     const { speech } = await playVideo();
     await pressControl('Voice on', 'switch');

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
+import { useServices } from '@/providers/ServicesContext';
 import { showToast } from '@/utils/toast';
 import { useReadAloudStore } from './readAloud.store';
 import { useSpeech } from './useSpeech';
@@ -20,7 +21,11 @@ function showSilentModeHintOnce() {
 export function useReadAloud(text, { isAutomatic = false } = {}) {
   const { isAvailable, isSpeaking, speakText, stopSpeech } = useSpeech();
   const isFocused = useIsFocused();
-  const [isListening, setIsListening] = useState(isAutomatic);
+  const { accessibility } = useServices();
+  // Automatic narration would talk over a screen reader.
+  const [isListening, setIsListening] = useState(
+    isAutomatic && !accessibility.getIsScreenReaderOn(),
+  );
 
   const handleTextChange = useEffectEvent(() => {
     if (isListening && isFocused) speakText(text);

@@ -1,5 +1,5 @@
 import { createAlertsSource } from '@/lib/api/alertsSource';
-import { deviceAccessibility } from './accessibility';
+import { createDeviceAccessibility } from './accessibility';
 import { createDeviceFiles } from './files';
 import { createDeviceNetwork } from './network';
 import { deviceSpeech } from './speech';
@@ -7,7 +7,7 @@ import { deviceSpeech } from './speech';
 /** Everything that a browser or a test must replace. Other libraries are imported directly. */
 export function createDeviceServices(apiUrl) {
   return {
-    accessibility: deviceAccessibility,
+    accessibility: createDeviceAccessibility(),
     alertsSource: createAlertsSource(apiUrl),
     files: createDeviceFiles(),
     network: createDeviceNetwork(),
