@@ -8,6 +8,8 @@ import { spacing } from '@/theme';
 import { formatContact, listContacts } from '@/utils/helplineContacts';
 import { ContactButton } from './ContactButton';
 
+const TILE_SIZE = 40;
+
 const CATEGORY_TILES = {
   advice: { icon: 'message-circle', tone: 'primary' },
   bank: { icon: 'shield', tone: 'success' },
@@ -58,7 +60,7 @@ export function HelplineRow({ helpline, isDetailed = false, canOpenWebsites = tr
   return (
     <View style={styles.row}>
       <MediaRow
-        leading={<IconTile {...CATEGORY_TILES[helpline.category]} size={40} />}
+        leading={<IconTile {...CATEGORY_TILES[helpline.category]} size={TILE_SIZE} />}
         trailing={mainContact && renderButton(mainContact)}
       >
         <AppText variant="bodyBold">{helpline.name}</AppText>
@@ -69,8 +71,12 @@ export function HelplineRow({ helpline, isDetailed = false, canOpenWebsites = tr
         )}
         {mainContact && isNumberContact(mainContact) && <ContactText contact={mainContact} />}
       </MediaRow>
-      {/* An email or web address has no spaces to wrap at, so it takes the full width. */}
-      {mainContact && !isNumberContact(mainContact) && <ContactText contact={mainContact} />}
+      {/* An email or web address has no spaces to wrap at, so it extends below the button. */}
+      {mainContact && !isNumberContact(mainContact) && (
+        <MediaRow leading={<View style={styles.indent} />}>
+          <ContactText contact={mainContact} />
+        </MediaRow>
+      )}
       {isDetailed && mainContact && (
         <>
           <AppText variant="caption" color="textSecondary">
@@ -89,5 +95,6 @@ export function HelplineRow({ helpline, isDetailed = false, canOpenWebsites = tr
 }
 
 const styles = StyleSheet.create({
+  indent: { width: TILE_SIZE },
   row: { gap: spacing.small, paddingHorizontal: spacing.gap, paddingVertical: spacing.medium },
 });

@@ -13,7 +13,7 @@ export function findRegion(regionCode) {
 
 /** An unsupported code gives "Somewhere else", never another country's numbers. */
 export function getRegion(regionCode) {
-  return findRegion(regionCode) ?? findRegion(OTHER_REGION_CODE);
+  return findRegion(regionCode?.trim().toUpperCase()) ?? findRegion(OTHER_REGION_CODE);
 }
 
 export function isConfirmationMatch(typedText, expectedText) {

@@ -7,6 +7,10 @@ test.each(['DE', 'JE', null])(
   },
 );
 
+test('a region code is read in any letter case, with outer spaces', () => {
+  expect(getRegion(' gb ').name).toBe('United Kingdom');
+});
+
 test.each([
   [' reset ', true],
   ['Reset', true],
