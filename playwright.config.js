@@ -1,11 +1,15 @@
-import { execSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 import { apiUrl, serverEnvironment } from './tests/e2e/support/server';
 
 const PREVIEW_PORT = 8190;
 
 function findChromium() {
-  return process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  const chromiumPath =
+    process.env.CHROMIUM_PATH ??
+    spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout.trim();
+  if (!chromiumPath) throw new Error('chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return chromiumPath;
 }
 
 export default defineConfig({
