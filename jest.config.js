@@ -16,6 +16,8 @@ module.exports = {
     createProject('ios', [...SCREEN_TEST_DIRECTORIES, 'src', 'tests/content']),
     createProject('android', SCREEN_TEST_DIRECTORIES),
   ],
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
   // A router suite takes about 30 s with a cold transform cache.
   testTimeout: 120000,
 };

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { apiUrl, serverEnvironment } from './tests/e2e/support/server';
 
@@ -17,7 +18,7 @@ export default defineConfig({
   fullyParallel: true,
   reporter: 'dot',
   timeout: 90_000,
-  workers: '100%',
+  workers: availableParallelism(),
   use: {
     actionTimeout: 15_000,
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
