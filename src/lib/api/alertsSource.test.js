@@ -8,12 +8,18 @@ jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 const EMPTY_LIST = JSON.stringify({ updatedAt: null, alerts: [] });
 
 let server;
+let timeoutController;
 
 async function createSourceWithServer(handleRequest) {
   server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return createAlertsSource(`http://127.0.0.1:${server.address().port}`);
 }
+
+beforeEach(() => {
+  timeoutController = new AbortController();
+  jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeoutController.signal);
+});
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -57,10 +63,8 @@ test('status 500 is rejected', async () => {
 });
 
 test('a reply that never ends is aborted by a 10-second timeout', async () => {
-  const timeout = new AbortController();
-  jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
   const source = await createSourceWithServer((_, response) =>
-    response.write('{', () => timeout.abort()),
+    response.write('{', () => timeoutController.abort()),
   );
 
   await expect(source.fetchAlerts('GB')).rejects.toThrow('canceled');
