@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { selectRegionAlerts } from './alerts.rules';
-import { useAlertsQuery } from './useAlertsQuery';
+import { useAlertCache } from './useAlertCache';
 
 /** Returns the saved alerts of the user's region, newest first. */
 export function useAlerts() {
-  const { regionCode, cache } = useAlertsQuery();
-  return useMemo(() => selectRegionAlerts(cache?.alerts ?? [], regionCode), [cache, regionCode]);
+  const cache = useAlertCache();
+  return useMemo(() => (cache ? selectRegionAlerts(cache.alerts, cache.regionCode) : []), [cache]);
 }

@@ -2,15 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useSettingsStore } from '@/features/settings/settings.store';
 import { useRegion } from '@/features/settings/useRegion';
 import { useServices } from '@/providers/ServicesContext';
-import { saveAlertList, useAlertsStore } from './alerts.store';
+import { saveAlertList } from './alerts.store';
+import { useAlertCache } from './useAlertCache';
 
 /** Returns the region's stored `cache`, or null, and the `query` whose `refetch` replaces it. */
 export function useAlertsQuery() {
   const { alertsSource } = useServices();
   const { regionCode } = useRegion();
-  const cache = useAlertsStore((state) =>
-    state.cache?.regionCode === regionCode ? state.cache : null,
-  );
+  const cache = useAlertCache();
 
   const query = useQuery({
     queryKey: ['alerts', regionCode],
