@@ -13,7 +13,7 @@ export function GameScreen({ feedback, children, ...screenProps }) {
   }, [feedback.title, feedback.text, isMotionReduced]);
 
   return (
-    <ScreenContainer ref={scrollViewRef} tabIndex={0} {...screenProps}>
+    <ScreenContainer ref={scrollViewRef} {...screenProps}>
       <ActivityFeedback feedback={feedback} />
       {children}
     </ScreenContainer>

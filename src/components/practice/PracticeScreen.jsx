@@ -11,9 +11,9 @@ import { PracticeSample } from './PracticeSample';
 
 /**
  * The whole screen for `practice`, the result of `usePractice`. The `nextLabel` button appears
- * once the item is complete. `bodyVariant` sets the size of the sample's text.
+ * once the item is complete.
  */
-export function PracticeScreen({ practice, header, bodyVariant, nextLabel, onNext }) {
+export function PracticeScreen({ practice, header, nextLabel, onNext }) {
   const { t } = useTranslation('practice');
   const { item, responseCount } = practice;
   useAnnouncement(practice.feedbackText);
@@ -43,10 +43,8 @@ export function PracticeScreen({ practice, header, bodyVariant, nextLabel, onNex
       feedbackKey={responseCount}
     >
       <Heading focusKey={item.id}>{t('instruction')}</Heading>
-      <AppText variant={bodyVariant} color="textSecondary">
-        {item.context}
-      </AppText>
-      <PracticeSample practice={practice} bodyVariant={bodyVariant} />
+      <AppText color="textSecondary">{item.context}</AppText>
+      <PracticeSample practice={practice} />
     </ExerciseScreen>
   );
 }

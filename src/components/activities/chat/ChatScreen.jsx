@@ -40,12 +40,7 @@ export function ChatScreen({ contact, turns, isTyping, children, ...screenProps 
   }
 
   return (
-    <ScreenContainer
-      ref={scrollViewRef}
-      tabIndex={0}
-      onContentSizeChange={scrollToLatestTurn}
-      {...screenProps}
-    >
+    <ScreenContainer ref={scrollViewRef} onContentSizeChange={scrollToLatestTurn} {...screenProps}>
       <Card
         onLayout={handleThreadLayout}
         style={[styles.thread, isLargeText && styles.fullWidthThread]}
