@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/common/AppButton';
 import { ListGroup } from '@/components/common/ListGroup';
@@ -10,7 +9,7 @@ import { RegionRow } from '@/components/settings/RegionRow';
 import { completeOnboarding, updateSettings } from '@/features/settings/settings.store';
 import { useSettingsSummary } from '@/features/settings/useSettingsSummary';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { openHelp } from '@/utils/navigation';
+import { openHelp, openRegionPicker } from '@/utils/navigation';
 
 export default function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
@@ -33,7 +32,7 @@ export default function OnboardingScreen() {
     <ScreenContainer header={isLargeText && helpButton} footer={footer}>
       <WelcomeHeader />
       <ListGroup>
-        <RegionRow region={region} onPress={() => router.navigate('/region')} />
+        <RegionRow region={region} onPress={openRegionPicker} />
         {hasVoice && (
           <ReadAloudSwitch
             isOn={ttsEnabled}

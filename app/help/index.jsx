@@ -13,13 +13,10 @@ import { RegionRow } from '@/components/settings/RegionRow';
 import { useHelpNow } from '@/features/help/useHelpNow';
 import { OTHER_REGION_CODE } from '@/features/settings/settings.rules';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { openRegionPicker } from '@/utils/navigation';
 
 function openFlow({ situation }) {
   router.navigate(`/help/${situation}`);
-}
-
-function openRegionPicker() {
-  router.navigate('/region');
 }
 
 export default function HelpNowScreen() {

@@ -17,3 +17,7 @@ export function openAlert(alertId) {
 export function openGuide(guideId) {
   router.navigate({ pathname: '/guides/[guideId]', params: { guideId } });
 }
+
+export function openRegionPicker() {
+  router.navigate('/region');
+}

@@ -16,7 +16,7 @@ import { ShortcutTile } from '@/components/home/ShortcutTile';
 import { RegionRow } from '@/components/settings/RegionRow';
 import { StorageNotice } from '@/components/settings/StorageNotice';
 import { useHome } from '@/features/home/useHome';
-import { openAlert, openGuide, openHelp } from '@/utils/navigation';
+import { openAlert, openGuide, openHelp, openRegionPicker } from '@/utils/navigation';
 
 export default function HomeScreen() {
   const { t } = useTranslation('home');
@@ -47,7 +47,7 @@ export default function HomeScreen() {
       )}
       {!fixes.hasStarted && (
         <ListGroup>
-          <RegionRow region={region} onPress={() => router.navigate('/region')} />
+          <RegionRow region={region} onPress={openRegionPicker} />
         </ListGroup>
       )}
       <QuickWins {...fixes.quickWins} />

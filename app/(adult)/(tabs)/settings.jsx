@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { TabHeader } from '@/components/common/TabHeader';
 import { useExport } from '@/features/backup/useExport';
 import { useSettingsSummary } from '@/features/settings/useSettingsSummary';
-import { openHelp } from '@/utils/navigation';
+import { openHelp, openRegionPicker } from '@/utils/navigation';
 
 export default function SettingsScreen() {
   const { t } = useTranslation('settings');
@@ -24,7 +24,7 @@ export default function SettingsScreen() {
           icon="map-pin"
           title={t('region.title')}
           subtitle={region.name}
-          onPress={() => router.navigate('/region')}
+          onPress={openRegionPicker}
         />
         <ListRow
           icon="volume-2"

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { joinLines } from '@/utils/joinLines';
 
 function createStepSpeech(step, stepNumber, platform) {
   const menuPath = step.menuPaths?.[platform].join(t('fixes:detail.menuPathSeparator'));
@@ -15,7 +16,7 @@ export function createFixSpeech(fix, platform) {
       ? []
       : createStepSpeech(step, index + 1, platform),
   );
-  return [...introduction, ...steps].filter(Boolean).join('\n');
+  return joinLines([introduction, steps]);
 }
 
 /** Returns the spoken form of SuggestedFixCard. */

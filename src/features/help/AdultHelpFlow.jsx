@@ -4,7 +4,7 @@ import { HelpFlowScreen } from '@/components/help/HelpFlowScreen';
 import { RegionPrompt } from '@/components/help/RegionPrompt';
 import { OTHER_REGION_CODE } from '@/features/settings/settings.rules';
 import { useAppMode } from '@/features/startup/useAppMode';
-import { goBack } from '@/utils/navigation';
+import { goBack, openRegionPicker } from '@/utils/navigation';
 import { useContactActions } from './useContactActions';
 import { useHelpFlow } from './useHelpFlow';
 
@@ -24,7 +24,7 @@ export function AdultHelpFlow({ flow }) {
       {isRegionUnsupported && !helpFlow.step.showsEmergencyNumber && (
         <EmergencyCard emergencyNumbers={[]} />
       )}
-      {isRegionUnsupported && <RegionPrompt onPress={() => router.navigate('/region')} />}
+      {isRegionUnsupported && <RegionPrompt onPress={openRegionPicker} />}
     </HelpFlowScreen>
   );
 }

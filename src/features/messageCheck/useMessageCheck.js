@@ -7,7 +7,7 @@ import { useContactActions } from '@/features/help/useContactActions';
 import { useReadAloud } from '@/features/readAloud/useReadAloud';
 import { OTHER_REGION_CODE } from '@/features/settings/settings.rules';
 import { useRegion } from '@/features/settings/useRegion';
-import { openGuide, openHelp } from '@/utils/navigation';
+import { openGuide, openHelp, openRegionPicker } from '@/utils/navigation';
 import { analyzeMessage, findLinkDomains, selectAdvice } from './messageCheck.rules';
 import { createFormSpeech, createResultSpeech } from './messageSpeech';
 import { useBackGuard } from './useBackGuard';
@@ -69,7 +69,7 @@ export function useMessageCheck() {
     openContact,
     openGuide: () => openGuide(analysis.advice.guideId),
     openHelp: () => openHelpFlow(analysis.advice.situation),
-    openRegionPicker: () => router.navigate('/region'),
+    openRegionPicker,
     resetCheck,
   };
 
