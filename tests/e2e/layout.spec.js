@@ -24,7 +24,7 @@ async function findAccessibilityProblems(page) {
 for (const state of screenStates) {
   test(`${state.name} is accessible at every text size`, async ({ page }) => {
     await openApp(page, state);
-    await state.prepare?.(page);
+    await state.preparePage?.(page);
     expect.soft(await findAccessibilityProblems(page)).toEqual([]);
 
     // Disabled controls ignore the pointer, which would hide them from hit testing.

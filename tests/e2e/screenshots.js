@@ -16,7 +16,7 @@ function measureHiddenHeight() {
 for (const state of screenStates) {
   test(state.name, async ({ page }) => {
     await openApp(page, state);
-    await state.prepare?.(page);
+    await state.preparePage?.(page);
 
     for (const [displayName, display] of Object.entries(displays)) {
       await applyDisplay(page, display);

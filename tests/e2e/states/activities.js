@@ -4,7 +4,7 @@ function createState(name, activityId, controlNames = []) {
   return {
     name: `activities-${name}`,
     ...createActivityOptions(activityId),
-    async prepare(page) {
+    async preparePage(page) {
       for (const controlName of controlNames) {
         const query = { name: controlName, exact: true };
         await page.getByRole('button', query).or(page.getByRole('switch', query)).click();

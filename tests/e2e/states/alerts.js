@@ -14,4 +14,5 @@ export const states = [
   { name: 'alerts-server-error', path: '/alerts', records, alertsScenario: 'server-error' },
   { name: 'alerts-detail', path: '/alerts/sample-parcel-texts', records },
   { name: 'alerts-detail-missing', path: '/alerts/withdrawn', records },
+  { name: 'alerts-server-error-unsaved', path: '/alerts', alertsScenario: 'server-error' },
 ];

@@ -14,12 +14,12 @@ export const states = [
   {
     name: 'fixes-list-empty',
     path: '/fixes',
-    prepare: (page) => pressControl(page, 'Done', 'radio'),
+    preparePage: (page) => pressControl(page, 'Done', 'radio'),
   },
   {
     name: 'fixes-not-started',
     path: '/fixes/reused-passwords',
-    prepare: (page) => page.getByRole('button', { name: /^Afraid of a partner/ }).click(),
+    preparePage: (page) => page.getByRole('button', { name: /^Afraid of a partner/ }).click(),
   },
   { name: 'fixes-active', path: '/fixes/email-two-step', records },
   { name: 'fixes-paused', path: '/fixes/password-manager', records },
@@ -28,13 +28,13 @@ export const states = [
     name: 'fixes-switch-dialog',
     path: '/fixes/call-back-rule',
     records,
-    prepare: (page) => pressControl(page, 'Start this fix'),
+    preparePage: (page) => pressControl(page, 'Start this fix'),
   },
-  { name: 'fixes-completion', path: '/fixes/automatic-updates', prepare: markFixDone },
+  { name: 'fixes-completion', path: '/fixes/automatic-updates', preparePage: markFixDone },
   {
     name: 'fixes-completion-all-done',
     path: '/fixes/email-password',
     records: { fixes: { progress: createAllDoneProgress().slice(1) } },
-    prepare: markFixDone,
+    preparePage: markFixDone,
   },
 ];

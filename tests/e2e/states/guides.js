@@ -9,10 +9,10 @@ const doneRecords = createGuideProgressRecords({
 });
 
 function createState(name, guidePath, controlNames = []) {
-  async function prepare(page) {
+  async function preparePage(page) {
     for (const controlName of controlNames) await pressControl(page, controlName);
   }
-  return { name: `guides-${name}`, path: `/guides/${guidePath}`, prepare };
+  return { name: `guides-${name}`, path: `/guides/${guidePath}`, preparePage };
 }
 
 export const states = [
@@ -20,7 +20,7 @@ export const states = [
   {
     name: 'guides-list-no-match',
     path: '/guides',
-    prepare: (page) => page.getByLabel('Search guides').fill('xylophone'),
+    preparePage: (page) => page.getByLabel('Search guides').fill('xylophone'),
   },
   createState('overview-new', 'family-emergency'),
   { ...createState('overview-started', 'phishing'), records: startedRecords },

@@ -5,7 +5,7 @@ function createFlowState(name, situation, controlNames, regionCode = 'GB') {
     name,
     path: `/help/${situation}`,
     records: { settings: { regionCode } },
-    async prepare(page) {
+    async preparePage(page) {
       for (const controlName of controlNames) await pressControl(page, controlName);
     },
   };

@@ -42,7 +42,7 @@ export const states = [
     name: 'kids-challenge-result',
     path: '/kids/challenge',
     records: youngest,
-    prepare: finishChallenge,
+    preparePage: finishChallenge,
   },
   {
     name: 'kids-help-youngest-elsewhere',
@@ -54,8 +54,8 @@ export const states = [
   {
     name: 'kids-call-confirmation',
     records: youngest,
-    prepare: (page) => pressControl(page, 'Call Childline on 0800 1111'),
+    preparePage: (page) => pressControl(page, 'Call Childline on 0800 1111'),
   },
   { name: 'kids-exit', path: '/kids/exit', records: youngest },
-  { name: 'kids-exit-locked', path: '/kids/exit', records: youngest, prepare: startLockout },
+  { name: 'kids-exit-locked', path: '/kids/exit', records: youngest, preparePage: startLockout },
 ];

@@ -8,7 +8,7 @@ function createState(name, text, { controlName = 'Check for warning signs', ...o
     name: `message-check-${name}`,
     path,
     ...options,
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByRole('textbox', { name: 'Message' }).fill(text);
       await pressControl(page, controlName);
     },

@@ -20,12 +20,20 @@ export const states = [
     name: 'parents-child-delete',
     path: '/parents/children',
     records,
-    prepare: (page) => pressControl(page, 'Delete'),
+    preparePage: (page) => pressControl(page, 'Delete'),
   },
   {
     name: 'parents-child-errors',
     path: '/parents/children/new',
-    prepare: (page) => pressControl(page, 'Save'),
+    preparePage: (page) => pressControl(page, 'Save'),
   },
   { name: 'parents-child-edit', path: '/parents/children/profile-1', records },
+  {
+    name: 'parents-child-discard',
+    path: '/parents/children/new',
+    async preparePage(page) {
+      await page.getByLabel('Nickname').fill('Zoë');
+      await pressControl(page, 'Go back');
+    },
+  },
 ];

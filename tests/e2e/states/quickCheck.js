@@ -17,7 +17,7 @@ export const states = [
     name: 'quick-check-question',
     path: '/quick-check',
     records: { quickCheck: { draft: createDraft(1, { 'email-password-reuse': 2 }) } },
-    prepare: (page) => pressControl(page, 'Skip question'),
+    preparePage: (page) => pressControl(page, 'Skip question'),
   },
   {
     name: 'quick-check-resumed',
@@ -28,7 +28,7 @@ export const states = [
     name: 'quick-check-all-skipped',
     path: '/quick-check',
     records: { quickCheck: { draft: createDraft(19) } },
-    prepare: (page) => pressControl(page, 'Skip question'),
+    preparePage: (page) => pressControl(page, 'Skip question'),
   },
   {
     name: 'quick-check-result-partial',

@@ -22,17 +22,18 @@ export const states = [
   {
     name: 'settings-reset',
     path: '/settings/reset',
-    prepare: (page) => pressControl(page, 'Delete everything'),
+    preparePage: (page) => pressControl(page, 'Delete everything'),
   },
   {
     name: 'settings-restore-error',
     path: '/settings/restore',
-    prepare: (page) => chooseFile(page, '[]', 'Nothing was changed'),
+    preparePage: (page) => chooseFile(page, '[]', 'Nothing was changed'),
   },
   {
     name: 'settings-restore-preview',
     path: '/settings/restore',
-    prepare: (page) =>
+    preparePage: (page) =>
       chooseFile(page, serializeExport(createProgressRecords(), Date.now()), 'This file holds'),
   },
+  { name: 'settings-restore', path: '/settings/restore' },
 ];

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const STATES_DIRECTORY = path.join(__dirname, '../states');
 
-/** Every screen state: `{ name, prepare?(page) }` with the options of `openApp`. */
+/** Every screen state: `{ name, preparePage?(page) }` with the options of `openApp`. */
 export const screenStates = readdirSync(STATES_DIRECTORY).flatMap(
   (fileName) => require(path.join(STATES_DIRECTORY, fileName)).states,
 );
